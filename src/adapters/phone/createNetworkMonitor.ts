@@ -1,0 +1,22 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { NetworkMonitor, NetworkState } from '../types';
+
+export function createNetworkMonitor(): NetworkMonitor {
+  const listeners = new Set<() => void>();
+  let state: NetworkState = { isOffline: false, isWifi: false };
+
+  // By default netinfo requests a Google URL to test reachability.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  NetInfo.addEventListener(({ isConnected, type }) => {
+    state = { isOffline: isConnected === false, isWifi: type === 'wifi' };
+    for (const listener of listeners) listener();
+  });
+
+  return {
+    getState: () => state,
+    addListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
