@@ -1,0 +1,101 @@
+import type { Sql } from './Database';
+import { JSON_LIST, queryValues } from './statements';
+import { rewriteThreads } from './threads';
+
+/** One header, one thread (by root id) or one group (by subscription id). */
+export interface ReadTarget {
+  kind: 'header' | 'thread' | 'group';
+  id: number;
+}
+
+const TARGET_COLUMNS = { header: 'id', thread: 'root_id', group: 'subscription_id' };
+
+/** Sets a flag where `condition` holds, updates the counts and returns the changed header ids. */
+async function setFlag(
+  sql: Sql,
+  column: 'is_read' | 'is_favourite' | 'is_watched',
+  value: boolean,
+  { condition, parameter }: { condition: string; parameter: string | number },
+): Promise<number[]> {
+  const rows = await sql.runQuery<{ id: number; rootId: number }>(
+    `UPDATE headers SET ${column} = ? WHERE ${column} != ? AND ${condition}
+     RETURNING id, root_id AS rootId`,
+    [value, value, parameter],
+  );
+  if (rows.length > 0)
+    await rewriteThreads(
+      sql,
+      rows.map((row) => row.rootId),
+    );
+  return rows.map((row) => row.id);
+}
+
+/** Also changes the copies of crossposted articles in other groups. */
+export function setReadState(sql: Sql, target: ReadTarget, isRead: boolean): Promise<number[]> {
+  return setFlag(sql, 'is_read', isRead, {
+    condition: `message_id IN
+      (SELECT message_id FROM headers WHERE ${TARGET_COLUMNS[target.kind]} = ?)`,
+    parameter: target.id,
+  });
+}
+
+/** Changes exactly `headerIds`, which is how a result of setReadState is undone. */
+export function restoreUnreadState(sql: Sql, headerIds: number[]): Promise<number[]> {
+  return setFlag(sql, 'is_read', false, {
+    condition: `id IN ${JSON_LIST}`,
+    parameter: JSON.stringify(headerIds),
+  });
+}
+
+export function setFavourite(sql: Sql, headerId: number, isFavourite: boolean): Promise<number[]> {
+  return setFlag(sql, 'is_favourite', isFavourite, { condition: 'id = ?', parameter: headerId });
+}
+
+export async function countFavourites(sql: Sql, subscriptionId: number): Promise<number> {
+  const [favouriteCount = 0] = await queryValues<number>(
+    sql,
+    'SELECT count(*) AS value FROM headers WHERE subscription_id = ? AND is_favourite',
+    [subscriptionId],
+  );
+  return favouriteCount;
+}
+
+/** A thread is watched while any of its headers is, so watching survives a change of root. */
+export function setWatched(sql: Sql, rootId: number, isWatched: boolean): Promise<number[]> {
+  const condition = isWatched ? 'id = ?' : 'root_id = ?';
+  return setFlag(sql, 'is_watched', isWatched, { condition, parameter: rootId });
+}
+
+const IS_OWN_HEADER = `(
+  EXISTS (SELECT 1 FROM drafts WHERE drafts.message_id = headers.message_id)
+  OR EXISTS (SELECT 1 FROM subscriptions JOIN servers ON servers.id = server_id
+             WHERE subscriptions.id = subscription_id
+               AND poster_email != '' AND from_address = poster_email))`;
+
+const WAS_READ_BEFORE = `(
+  article_number <= (SELECT high FROM read_ranges
+                     WHERE read_ranges.subscription_id = headers.subscription_id
+                       AND low <= article_number ORDER BY low DESC LIMIT 1)
+  OR EXISTS (SELECT 1 FROM headers AS copy WHERE copy.message_id = headers.message_id
+               AND copy.id != headers.id AND copy.is_read)
+  OR EXISTS (SELECT 1 FROM removed_articles AS removed
+             WHERE removed.message_id = headers.message_id))`;
+
+/** Sets the flags that newly inserted headers, those from `firstHeaderId` on, inherit. */
+export async function initializeFlags(sql: Sql, firstHeaderId: number): Promise<void> {
+  await sql.runQuery(`UPDATE headers SET is_own = 1 WHERE id >= ? AND ${IS_OWN_HEADER}`, [
+    firstHeaderId,
+  ]);
+  await sql.runQuery(`UPDATE headers SET is_read = 1 WHERE id >= ? AND ${WAS_READ_BEFORE}`, [
+    firstHeaderId,
+  ]);
+}
+
+/** Recomputes `isOwn` after the server's from-address changed. */
+export async function recomputeOwnFlags(sql: Sql, subscriptionId: number): Promise<void> {
+  await sql.runQuery(
+    `UPDATE headers SET is_own = NOT is_own
+     WHERE subscription_id = ? AND is_own != ${IS_OWN_HEADER}`,
+    [subscriptionId],
+  );
+}

@@ -1,0 +1,39 @@
+import type { ByteString } from '../primitives/byteString';
+import { deleteBodyTexts } from './bodies';
+import type { Sql } from './Database';
+import { decodeHeaderFields, getTextValues, TEXT_COLUMNS } from './headerText';
+import { queryValues, runWithRows } from './statements';
+import { rebuildThreads } from './storeHeaders';
+import { getEffectiveCharset, getSubscription } from './subscriptions';
+
+/** Decodes the stored subjects and senders again after the subscription's charset changed. */
+export async function redecodeHeaders(sql: Sql, subscriptionId: number): Promise<void> {
+  const subscription = await getSubscription(sql, subscriptionId);
+  const charset = getEffectiveCharset(subscription);
+  const rows = await sql.runQuery<{ id: number; rawSubject: ByteString; rawFrom: ByteString }>(
+    `SELECT id, raw_subject AS rawSubject, raw_from AS rawFrom FROM headers
+     WHERE subscription_id = ? AND raw_subject IS NOT NULL`,
+    [subscriptionId],
+  );
+  const inputColumns = TEXT_COLUMNS.replace(/\w+/g, 'input.$&');
+  await runWithRows(
+    sql,
+    (values) => `
+      WITH input (id, ${TEXT_COLUMNS}) AS (${values})
+      UPDATE headers SET (${TEXT_COLUMNS}) = (${inputColumns})
+      FROM input WHERE headers.id = input.id`,
+    rows.map(({ id, rawSubject, rawFrom }) => [
+      id,
+      ...getTextValues(decodeHeaderFields(rawSubject, rawFrom, charset)),
+    ]),
+  );
+  // Subjects that were equal in one charset can differ in another.
+  const rootIds = await queryValues<number>(
+    sql,
+    `SELECT DISTINCT root_id AS value FROM headers
+     WHERE subscription_id = ? AND is_subject_only_reply`,
+    [subscriptionId],
+  );
+  await rebuildThreads(sql, subscriptionId, rootIds);
+  await deleteBodyTexts(sql, subscription);
+}

@@ -1,0 +1,76 @@
+import type { Sql } from '../database/Database';
+import { listMissingRanges } from '../database/missingRanges';
+import { getServer } from '../database/servers';
+import { listSubscriptions, setRefreshResult } from '../database/subscriptions';
+import { selectGroups, type GroupSelection } from '../nntp/selectGroups';
+import { hasErrorCode, type AppError } from '../primitives/AppError';
+import type { ByteString } from '../primitives/byteString';
+import { fetchHeaders, type HeaderRequest } from './fetchHeaders';
+import { planRefresh } from './planRefresh';
+import type { Services } from './services';
+
+interface RefreshOptions {
+  /** Defaults to every subscription of the server. */
+  subscriptionIds?: number[];
+  onBatchStored?(): void;
+}
+
+async function planHeaderRequests(
+  sql: Sql,
+  serverId: string,
+  selections: Map<ByteString, GroupSelection>,
+): Promise<HeaderRequest[]> {
+  const { maxFetch } = await getServer(sql, serverId);
+  const requests: HeaderRequest[] = [];
+  // Read inside the transaction: another refresh may have moved the water marks since GROUP.
+  for (const subscription of await listSubscriptions(sql, serverId)) {
+    const selection = selections.get(subscription.rawName);
+    if (!selection?.isSelected || !selection.range) continue;
+    await planRefresh(sql, subscription, selection.range, maxFetch);
+    const missingRanges = await listMissingRanges(sql, subscription.id);
+    requests.push({ subscription, ranges: missingRanges.filter(({ kind }) => kind !== 'skipped') });
+  }
+  return requests;
+}
+
+function isGroupRefusal(error: AppError): boolean {
+  return hasErrorCode(error, 'noSuchGroup', 'accessDenied');
+}
+
+/**
+ * Fetches new headers in two round trips, whatever the number of groups. A group that is gone or
+ * forbidden is flagged in `errorCode`. Any other error is thrown after the other groups are stored.
+ */
+export async function refreshGroups(
+  { database, connections }: Services,
+  serverId: string,
+  { subscriptionIds, onBatchStored }: RefreshOptions = {},
+): Promise<void> {
+  const client = connections.getClient(serverId, 'bulk');
+  const subscriptions = (await listSubscriptions(database, serverId)).filter(
+    ({ id }) => subscriptionIds?.includes(id) ?? true,
+  );
+  if (subscriptions.length === 0) return;
+
+  const selections = await selectGroups(
+    client,
+    subscriptions.map(({ rawName }) => rawName),
+  );
+  const requests = await database.runTransaction((sql) =>
+    planHeaderRequests(sql, serverId, selections),
+  );
+  const errors = await fetchHeaders(database, client, requests, onBatchStored);
+  for (const { id, rawName } of subscriptions) {
+    const selection = selections.get(rawName);
+    if (selection?.isSelected === false) errors.set(id, selection.error);
+  }
+
+  await database.runTransaction(async (sql) => {
+    for (const { id } of subscriptions) {
+      const error = errors.get(id);
+      if (!error || isGroupRefusal(error)) await setRefreshResult(sql, id, error?.code ?? null);
+    }
+  });
+  const serverError = [...errors.values()].find((error) => !isGroupRefusal(error));
+  if (serverError) throw serverError;
+}
