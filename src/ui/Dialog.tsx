@@ -1,0 +1,107 @@
+import { createContext, use, useCallback, useState, type ReactNode } from 'react';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
+import { Button, type ButtonVariant } from './Button';
+import { Text } from './Text';
+import { createStyles } from './theme';
+import { radii } from './tokens';
+
+interface DialogOptions<Label extends string> {
+  title: string;
+  message: string;
+  /** A Cancel button follows these. */
+  choices: { label: Label; variant?: ButtonVariant }[];
+}
+
+/** Resolves with the label of the chosen button, or with null when the user cancels. */
+type ShowDialog = <Label extends string>(options: DialogOptions<Label>) => Promise<Label | null>;
+
+interface DialogProps extends DialogOptions<string> {
+  onClose(choiceIndex?: number): void;
+}
+
+function Dialog({ title, message, choices, onClose }: DialogProps) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={() => onClose()}
+    >
+      <ScrollView style={styles.backdrop} contentContainerStyle={styles.centred} bounces={false}>
+        <View style={styles.dialog}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text font="regular" color="muted" style={styles.message}>
+            {message}
+          </Text>
+          {choices.map(({ label, variant }, index) => (
+            <Button
+              key={label}
+              label={label}
+              variant={variant}
+              size="large"
+              onPress={() => onClose(index)}
+            />
+          ))}
+          <Button label="Cancel" variant="secondary" size="large" onPress={onClose} />
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const DialogContext = createContext<ShowDialog | null>(null);
+
+export function DialogProvider({ children }: { children: ReactNode }) {
+  const [dialogProps, setDialogProps] = useState<DialogProps | null>(null);
+  const showDialog = useCallback<ShowDialog>((options) => {
+    Keyboard.dismiss();
+    return new Promise((resolve) => {
+      setDialogProps({
+        ...options,
+        onClose(choiceIndex = -1) {
+          setDialogProps(null);
+          resolve(options.choices[choiceIndex]?.label ?? null);
+        },
+      });
+    });
+  }, []);
+  return (
+    <DialogContext value={showDialog}>
+      {children}
+      {dialogProps && <Dialog {...dialogProps} />}
+    </DialogContext>
+  );
+}
+
+export function useShowDialog(): ShowDialog {
+  const showDialog = use(DialogContext);
+  if (!showDialog) throw new Error('useShowDialog requires a DialogProvider');
+  return showDialog;
+}
+
+const useStyles = createStyles((colors) => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  centred: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 24,
+    paddingVertical: 56,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    gap: 8,
+    padding: 20,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  message: { marginBottom: 12 },
+}));

@@ -1,0 +1,31 @@
+import { Text as NativeText } from 'react-native';
+import { normalizeSearchText } from '../primitives/normalizeSearchText';
+import { Text, type TextProps } from './Text';
+import { createStyles } from './theme';
+import { fontFamilies } from './tokens';
+
+type HighlightedTextProps = Omit<TextProps, 'children'> & { text: string; searchText?: string };
+
+/** Shows `text` with the first match of `searchText` highlighted. */
+export function HighlightedText({ text, searchText = '', ...textProps }: HighlightedTextProps) {
+  const styles = useStyles();
+  const pattern = normalizeSearchText(searchText.trim());
+  const startIndex = pattern === '' ? -1 : normalizeSearchText(text).indexOf(pattern);
+  if (startIndex === -1) return <Text {...textProps}>{text}</Text>;
+  const endIndex = startIndex + pattern.length;
+  return (
+    <Text {...textProps}>
+      {text.slice(0, startIndex)}
+      <NativeText style={styles.match}>{text.slice(startIndex, endIndex)}</NativeText>
+      {text.slice(endIndex)}
+    </Text>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  match: {
+    color: colors.violet,
+    backgroundColor: colors.violetTint,
+    fontFamily: fontFamilies.bold,
+  },
+}));

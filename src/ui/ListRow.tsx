@@ -1,0 +1,75 @@
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { HighlightedText } from './HighlightedText';
+import { Icon } from './Icon';
+import { GUTTER, type ColorName, type FontName } from './tokens';
+import { Touchable } from './Touchable';
+
+export interface ListRowContentProps {
+  title: string;
+  titleFont?: FontName;
+  titleColor?: ColorName;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  /** Highlighted in the title and the subtitle. */
+  searchText?: string;
+  /** Limits the title and the subtitle. By default both wrap freely. */
+  maxLineCount?: number;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The layout of a list row, without interaction. */
+export function ListRowContent(props: ListRowContentProps) {
+  const { title, subtitle, subtitleColor = 'muted', searchText, maxLineCount } = props;
+  return (
+    <View style={styles.row}>
+      {props.leading}
+      <View style={styles.texts}>
+        <HighlightedText
+          text={title}
+          searchText={searchText}
+          font={props.titleFont}
+          color={props.titleColor}
+          numberOfLines={maxLineCount}
+        />
+        {subtitle ? (
+          <HighlightedText
+            text={subtitle}
+            searchText={searchText}
+            variant="metadata"
+            color={subtitleColor}
+            numberOfLines={maxLineCount}
+          />
+        ) : null}
+      </View>
+      {props.trailing}
+    </View>
+  );
+}
+
+export function Chevron() {
+  return <Icon icon={CaretRightIcon} size={16} color="muted" />;
+}
+
+/** A pressable row. `trailing` defaults to a chevron; null shows nothing. */
+export function ListRow({ onPress, ...contentProps }: ListRowContentProps & { onPress(): void }) {
+  return (
+    <Touchable feedback="highlight" onPress={() => onPress()}>
+      <ListRowContent trailing={<Chevron />} {...contentProps} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 56,
+    paddingVertical: 10,
+    paddingHorizontal: GUTTER,
+  },
+  texts: { flex: 1 },
+});

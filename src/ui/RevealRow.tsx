@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { playLightHaptic } from './haptics';
+import { Icon } from './Icon';
+import { RowButton } from './RowButton';
+import type { MenuItem } from './SheetMenu';
+import { CONTROL_MAX_SCALE, Text } from './Text';
+import { createStyles } from './theme';
+import { swipeDistances } from './tokens';
+
+function RevealedAction({ label, icon, isDestructive, onPress }: MenuItem) {
+  const styles = useStyles();
+  const color = isDestructive ? 'onDanger' : 'text';
+  return (
+    <RowButton
+      label={label}
+      onPress={onPress}
+      style={[styles.action, isDestructive && styles.destructive]}
+    >
+      <Icon icon={icon} color={color} />
+      <Text variant="badge" font="semibold" color={color} maxScale={CONTROL_MAX_SCALE}>
+        {label}
+      </Text>
+    </RowButton>
+  );
+}
+
+/** A row that reveals buttons when it is swiped to the left. */
+export function RevealRow({ actions, children }: { actions: MenuItem[]; children: ReactNode }) {
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <Swipeable
+      overshootRight={false}
+      dragOffsetFromRightEdge={swipeDistances.activate}
+      rightThreshold={swipeDistances.commit}
+      childrenContainerStyle={styles.row}
+      onSwipeableWillOpen={() => {
+        playLightHaptic();
+        setIsOpen(true);
+      }}
+      onSwipeableWillClose={() => setIsOpen(false)}
+      renderRightActions={(_progress, _translation, swipeable) => (
+        <View aria-hidden={!isOpen} style={styles.actions}>
+          {actions.map((action) => (
+            <RevealedAction
+              key={action.label}
+              {...action}
+              onPress={() => {
+                swipeable.close();
+                action.onPress();
+              }}
+            />
+          ))}
+        </View>
+      )}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { backgroundColor: colors.surface },
+  actions: { flexDirection: 'row' },
+  action: {
+    width: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    backgroundColor: colors.raised,
+  },
+  destructive: { backgroundColor: colors.danger },
+}));

@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import { CONTROL_MAX_SCALE, Text } from './Text';
+import { createStyles } from './theme';
+import { radii } from './tokens';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  /** The compact form fits inside a text field. */
+  isCompact?: boolean;
+  onChange(value: Value): void;
+}
+
+export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
+  const { label, options, value, isCompact, onChange } = props;
+  const styles = useStyles();
+  const selectedColor = isCompact ? 'violet' : 'onAccent';
+  const selectedStyle = isCompact ? styles.compactSelected : styles.selected;
+  return (
+    <View role="tablist" aria-label={label} style={isCompact ? styles.compactTrack : styles.track}>
+      {options.map((option) => (
+        <Touchable
+          key={option.label}
+          role="tab"
+          aria-selected={option.value === value}
+          hitSlop={{ top: 8, bottom: 8 }}
+          onPress={() => onChange(option.value)}
+          style={[
+            isCompact ? styles.compactSegment : styles.segment,
+            option.value === value && selectedStyle,
+          ]}
+        >
+          <Text
+            variant={isCompact ? 'badge' : 'secondary'}
+            font="semibold"
+            color={option.value === value ? selectedColor : 'muted'}
+            maxScale={CONTROL_MAX_SCALE}
+            numberOfLines={1}
+          >
+            {option.label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  track: {
+    flexDirection: 'row',
+    padding: 3,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  segment: {
+    flex: 1,
+    minHeight: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  selected: { backgroundColor: colors.accent },
+  compactTrack: { flexDirection: 'row', paddingVertical: 7, paddingRight: 4 },
+  compactSegment: { paddingVertical: 6, paddingHorizontal: 10, borderRadius: radii.pill },
+  compactSelected: { backgroundColor: colors.violetTint },
+}));
