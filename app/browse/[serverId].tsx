@@ -1,0 +1,1 @@
+export { GroupBrowserScreen as default } from '../../src/features/groupBrowser/GroupBrowserScreen';

@@ -1,0 +1,28 @@
+import { useCallback } from 'react';
+import { convertToFailure, type Failure } from '../../primitives/AppError';
+import type { AppThunk } from '../../store/createStore';
+import { useAppDispatch } from '../../store/hooks';
+import { showToast } from '../../ui/Toast';
+import { describeFailure } from './describeFailure';
+
+export function showFailureToast(failure: Failure): void {
+  if (failure.code === 'cancelled') return;
+  const { title, message } = describeFailure(failure);
+  showToast({ kind: 'error', title, message });
+}
+
+/** Returns a function that dispatches a thunk. A failure shows a toast and yields undefined. */
+export function useRunAction() {
+  const dispatch = useAppDispatch();
+  return useCallback(
+    async <Result>(action: AppThunk<Result>): Promise<Result | undefined> => {
+      try {
+        return await dispatch(action);
+      } catch (error) {
+        showFailureToast(convertToFailure(error));
+        return undefined;
+      }
+    },
+    [dispatch],
+  );
+}

@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { DotsThreeVerticalIcon } from 'phosphor-react-native/src/icons/DotsThreeVertical';
+import { HashIcon } from 'phosphor-react-native/src/icons/Hash';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import { StyleSheet, View } from 'react-native';
+import type { Subscription } from '../../database/subscriptions';
+import { Avatar, hashToTone } from '../../ui/Avatar';
+import { CountBadge } from '../../ui/CountBadge';
+import { joinDetails } from '../../ui/format';
+import { IconButton } from '../../ui/IconButton';
+import { ListRowContent } from '../../ui/ListRow';
+import { Touchable } from '../../ui/Touchable';
+import { describeFailure } from '../errors/describeFailure';
+import { getThreadListHref } from '../shell/routes';
+import { describeGroupStatus } from './describeGroupStatus';
+
+export function GroupRow({
+  subscription,
+  onOpenMenu,
+}: {
+  subscription: Subscription;
+  onOpenMenu(): void;
+}) {
+  const { id, name, description, status, unreadCount, errorCode } = subscription;
+  const errorTitle = errorCode && describeFailure({ code: errorCode, detail: '' }).title;
+  return (
+    <View>
+      <Touchable
+        aria-label={joinDetails(name, `${unreadCount} unread`, errorTitle)}
+        feedback="highlight"
+        onPress={() => router.push(getThreadListHref(id))}
+        style={styles.row}
+      >
+        <ListRowContent
+          title={name}
+          titleFont={unreadCount > 0 ? 'bold' : 'medium'}
+          subtitle={errorTitle ?? joinDetails(describeGroupStatus(status), description)}
+          subtitleColor={errorTitle ? 'amber' : 'muted'}
+          maxLineCount={2}
+          leading={
+            <Avatar
+              shape="square"
+              size={34}
+              content={errorTitle ? WarningIcon : HashIcon}
+              tone={errorTitle ? 'amber' : hashToTone(name)}
+            />
+          }
+          trailing={<CountBadge count={unreadCount} />}
+        />
+      </Touchable>
+      <View style={styles.menuButton}>
+        <IconButton
+          label={`Options for ${name}`}
+          icon={DotsThreeVerticalIcon}
+          variant="plain"
+          color="muted"
+          onPress={onOpenMenu}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingRight: 26 },
+  menuButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+  },
+});

@@ -1,0 +1,55 @@
+import { DotsThreeVerticalIcon } from 'phosphor-react-native/src/icons/DotsThreeVertical';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Server } from '../../database/servers';
+import { formatCount, formatElapsedTime, formatNumber, joinDetails } from '../../ui/format';
+import { IconButton } from '../../ui/IconButton';
+import { CONTROL_MAX_SCALE, Text } from '../../ui/Text';
+import { ServerAvatar } from '../servers/ServerAvatar';
+import { ServerMenu } from '../servers/ServerMenu';
+
+interface ServerSummaryProps {
+  server: Server;
+  groupCount: number;
+  lastFetchedAt: number | null;
+  isRefreshing: boolean;
+}
+
+export function ServerSummary({
+  server,
+  groupCount,
+  lastFetchedAt,
+  isRefreshing,
+}: ServerSummaryProps) {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const updateText = lastFetchedAt !== null && `updated ${formatElapsedTime(lastFetchedAt)}`;
+  return (
+    <View style={styles.summary}>
+      <ServerAvatar server={server} />
+      <View style={styles.texts}>
+        <Text role="heading" variant="title" maxScale={CONTROL_MAX_SCALE} numberOfLines={1}>
+          {server.name}
+        </Text>
+        <Text variant="metadata" color="muted" maxScale={CONTROL_MAX_SCALE}>
+          {joinDetails(
+            formatCount(groupCount, 'group'),
+            server.unreadCount > 0 && `${formatNumber(server.unreadCount)} unread`,
+            isRefreshing ? 'updating…' : updateText,
+          )}
+        </Text>
+      </View>
+      <IconButton
+        label="Server options"
+        icon={DotsThreeVerticalIcon}
+        variant="plain"
+        onPress={() => setIsMenuOpen(true)}
+      />
+      {isMenuOpen && <ServerMenu server={server} onClose={() => setIsMenuOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', paddingBottom: 4, paddingRight: 3 },
+  texts: { flex: 1, marginLeft: 12 },
+});

@@ -1,0 +1,37 @@
+import type { Sql } from '../../database/Database';
+import {
+  restoreUnreadState,
+  setFavourite,
+  setReadState,
+  type ReadTarget,
+} from '../../database/headerFlags';
+import type { ArticleHeader } from '../../database/headers';
+import type { AppThunk } from '../../store/createStore';
+import { prefetchBodies } from './bodyActions';
+import { patchCachedRows } from './patchCachedRows';
+
+/** Runs `changeRows` in a transaction and shows the result. It returns the changed header ids. */
+export function updateHeaders(changeRows: (sql: Sql) => Promise<number[]>): AppThunk<number[]> {
+  return async (dispatch, _getState, { database }) => {
+    const headerIds = await database.runTransaction(changeRows);
+    await dispatch(patchCachedRows(headerIds));
+    return headerIds;
+  };
+}
+
+export function changeReadState(target: ReadTarget, isRead: boolean): AppThunk<number[]> {
+  return updateHeaders((sql) => setReadState(sql, target, isRead));
+}
+
+/** Takes the ids that changeReadState returned. */
+export function undoMarkRead(headerIds: number[]): AppThunk<number[]> {
+  return updateHeaders((sql) => restoreUnreadState(sql, headerIds));
+}
+
+/** A new favourite's body is stored, so that it outlives the article's expiry on the server. */
+export function toggleFavourite(header: ArticleHeader): AppThunk {
+  return async (dispatch) => {
+    await dispatch(updateHeaders((sql) => setFavourite(sql, header.id, !header.isFavourite)));
+    if (!header.isFavourite) await dispatch(prefetchBodies(header.serverId, [header.messageId]));
+  };
+}

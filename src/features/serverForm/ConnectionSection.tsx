@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../ui/Card';
+import { Section } from '../../ui/Section';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { PLAIN_PORT, TLS_PORT } from './parseHostInput';
+import { FieldGroup, ServerField } from './ServerField';
+import type { ServerFormValues } from './serverFormSchema';
+
+function getDefaultPort(useTls: boolean): string {
+  return String(useTls ? TLS_PORT : PLAIN_PORT);
+}
+
+export function ConnectionSection() {
+  const { control, getValues, setValue, formState } = useFormContext<ServerFormValues>();
+  const isTlsEnabled = useWatch({ control, name: 'useTls' });
+  const [isPortEdited, setIsPortEdited] = useState(
+    getValues('port') !== getDefaultPort(isTlsEnabled),
+  );
+
+  function changePort(port: string) {
+    setIsPortEdited(true);
+    setValue('port', port, { shouldDirty: true, shouldValidate: formState.isSubmitted });
+  }
+
+  function changeTls(isEnabled: boolean) {
+    setValue('useTls', isEnabled, { shouldDirty: true });
+    if (!isPortEdited) setValue('port', getDefaultPort(isEnabled), { shouldDirty: true });
+  }
+
+  return (
+    <Section label="Connection">
+      <Card>
+        <FieldGroup adjoiningEdge="bottom">
+          <ServerField
+            name="name"
+            nextName="host"
+            label="Name"
+            placeholder="My news server"
+            autoCapitalize="words"
+          />
+          <View style={styles.address}>
+            <View style={styles.host}>
+              <ServerField
+                name="host"
+                nextName="port"
+                label="Host"
+                placeholder="news.example.org"
+                inputMode="url"
+              />
+            </View>
+            <View style={styles.port}>
+              <ServerField name="port" label="Port" inputMode="numeric" onChangeText={changePort} />
+            </View>
+          </View>
+        </FieldGroup>
+        <SwitchRow
+          title="Use TLS"
+          subtitle="Encrypts your password and messages"
+          isOn={isTlsEnabled}
+          onChange={changeTls}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  address: { flexDirection: 'row', gap: 12 },
+  host: { flex: 8 },
+  port: { flex: 3 },
+});

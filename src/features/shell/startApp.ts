@@ -1,0 +1,14 @@
+import type { Adapters } from '../../adapters/types';
+import { createStore, type AppStore } from '../../store/createStore';
+import { createServices, type Services } from '../../sync/services';
+
+export interface RunningApp {
+  services: Services;
+  store: AppStore;
+}
+
+/** Does everything that must precede the first screen. */
+export async function startApp(adapters: Adapters): Promise<RunningApp> {
+  const services = await createServices(adapters);
+  return { services, store: await createStore(services) };
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { SearchField } from '../../database/headerLists';
+import type { ArticleHeader } from '../../database/headers';
+import { formatListDate } from '../../ui/format';
+import { HighlightedText } from '../../ui/HighlightedText';
+import { Text } from '../../ui/Text';
+import { GUTTER } from '../../ui/tokens';
+import { getSenderLabel, getSubjectLabel } from '../headers/headerLabels';
+import { HeaderMarks, NotDownloadedNote } from '../headers/HeaderMarks';
+import { SenderAvatar } from '../headers/SenderAvatar';
+
+interface HeaderSummaryProps {
+  header: ArticleHeader;
+  isUnread: boolean;
+  isFavourite: boolean;
+  searchField?: SearchField;
+  searchText?: string;
+  /** Follows the subject. */
+  badge: ReactNode;
+  /** Follows the sender and the date. */
+  children?: ReactNode;
+}
+
+/** The subject, sender and date of a top-level row. */
+export function HeaderSummary(props: HeaderSummaryProps) {
+  const { header, isUnread, isFavourite, searchField, searchText, badge, children } = props;
+  return (
+    <View style={styles.summary}>
+      <View style={styles.subjectLine}>
+        <HighlightedText
+          text={getSubjectLabel(header)}
+          searchText={searchField === 'subject' ? searchText : ''}
+          font={isUnread ? 'bold' : 'medium'}
+          color={isUnread ? 'text' : 'muted'}
+          numberOfLines={3}
+          style={styles.subject}
+        />
+        <View style={styles.badge}>{badge}</View>
+      </View>
+      <NotDownloadedNote bodyState={header.bodyState} />
+      <View style={styles.senderLine}>
+        <SenderAvatar sender={header} size={22} />
+        <View style={styles.sender}>
+          <HighlightedText
+            text={getSenderLabel(header)}
+            searchText={searchField === 'sender' ? searchText : ''}
+            variant="metadata"
+            color="muted"
+            numberOfLines={1}
+            style={styles.senderName}
+          />
+          <Text variant="metadata" color="muted">
+            {` · ${formatListDate(header.date)}`}
+          </Text>
+        </View>
+        <HeaderMarks isOwn={header.isOwn} isFavourite={isFavourite} />
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 6, paddingTop: 12, paddingBottom: 10, paddingLeft: GUTTER, paddingRight: 14 },
+  subjectLine: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
+  subject: { flex: 1 },
+  badge: { minHeight: 22, justifyContent: 'center' },
+  senderLine: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 24 },
+  sender: { flexDirection: 'row', flexShrink: 1 },
+  senderName: { flexShrink: 1 },
+});

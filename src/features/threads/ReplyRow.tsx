@@ -1,0 +1,94 @@
+import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ArticleHeader } from '../../database/headers';
+import { Card, Divider } from '../../ui/Card';
+import { formatListDate, joinDetails } from '../../ui/format';
+import { RowButton } from '../../ui/RowButton';
+import { SwipeRow } from '../../ui/SwipeRow';
+import { CONTROL_MAX_SCALE, Text } from '../../ui/Text';
+import { CARD_GAP, GUTTER, MIN_TOUCH_SIZE } from '../../ui/tokens';
+import { describeHeader, getSenderLabel, getSubjectLabel } from '../headers/headerLabels';
+import { HeaderMarks, NotDownloadedNote, UnreadDot } from '../headers/HeaderMarks';
+import { SenderAvatar } from '../headers/SenderAvatar';
+import { IndentGuides, MAX_INDENT_LEVEL } from './IndentGuides';
+
+interface ReplyRowProps {
+  header: ArticleHeader;
+  hasNewSubject: boolean;
+  isLast: boolean;
+  onOpen(headerId: number): void;
+  onToggle(rootId: number): void;
+}
+
+export const ReplyRow = memo(function ReplyRow({
+  header,
+  hasNewSubject,
+  isLast,
+  onOpen,
+  onToggle,
+}: ReplyRowProps) {
+  const { id, depth, isRead } = header;
+  const collapseThread = () => onToggle(header.rootId);
+  return (
+    <Card hasTopEdge={false} hasBottomEdge={isLast} style={isLast && styles.lastCard}>
+      <Divider />
+      <SwipeRow testId={`swipe-row-${id}`} icon={CaretUpIcon} onSwipe={collapseThread}>
+        <RowButton
+          label={joinDetails(describeHeader(header), `level ${depth}`)}
+          actions={[{ label: 'Collapse thread', onPress: collapseThread }]}
+          onPress={() => onOpen(id)}
+          style={styles.row}
+        >
+          <IndentGuides depth={depth} />
+          <SenderAvatar sender={header} size={22} />
+          <View style={styles.texts}>
+            <View style={styles.senderLine}>
+              <Text
+                font={isRead ? 'regular' : 'bold'}
+                color={isRead ? 'muted' : 'text'}
+                numberOfLines={1}
+                style={styles.senderName}
+              >
+                {getSenderLabel(header)}
+              </Text>
+              {depth > MAX_INDENT_LEVEL && (
+                <Text
+                  variant="badge"
+                  color="muted"
+                  maxScale={CONTROL_MAX_SCALE}
+                >{`+${depth - MAX_INDENT_LEVEL}`}</Text>
+              )}
+              <HeaderMarks isOwn={header.isOwn} isFavourite={header.isFavourite} />
+            </View>
+            {hasNewSubject && (
+              <Text variant="metadata" color={isRead ? 'muted' : 'text'} numberOfLines={2}>
+                {getSubjectLabel(header)}
+              </Text>
+            )}
+            <NotDownloadedNote bodyState={header.bodyState} />
+          </View>
+          <Text variant="metadata" color="muted" maxScale={CONTROL_MAX_SCALE} style={styles.date}>
+            {formatListDate(header.date)}
+          </Text>
+          <UnreadDot isRead={isRead} />
+        </RowButton>
+      </SwipeRow>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  lastCard: { marginBottom: CARD_GAP },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingLeft: GUTTER,
+    paddingRight: 14,
+  },
+  texts: { flex: 1, paddingVertical: 8, paddingHorizontal: 8 },
+  senderLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  senderName: { flexShrink: 1 },
+  date: { marginRight: 8 },
+});

@@ -1,0 +1,26 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Failure } from '../primitives/AppError';
+import type { GroupListProgress } from '../sync/fetchGroupList';
+
+export type GroupListDownload =
+  | { status: 'loading'; progress: GroupListProgress }
+  | { status: 'failed'; failure: Failure }
+  | { status: 'complete' };
+
+const initialState: Record<string, GroupListDownload | undefined> = {};
+
+/** The latest group list download of each server, by server id. */
+export const groupListSlice = createSlice({
+  name: 'groupList',
+  initialState,
+  reducers: {
+    groupListDownloadChanged(
+      state,
+      { payload }: PayloadAction<{ serverId: string; download: GroupListDownload }>,
+    ) {
+      state[payload.serverId] = payload.download;
+    },
+  },
+});
+
+export const { groupListDownloadChanged } = groupListSlice.actions;
