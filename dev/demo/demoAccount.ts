@@ -1,0 +1,18 @@
+import type { ServerSettings } from '../../src/database/servers';
+import { DEMO_SERVER_PORT } from '../ports';
+
+export const DEMO_SERVER_SETTINGS: ServerSettings = {
+  name: 'Example News',
+  host: 'localhost',
+  port: DEMO_SERVER_PORT,
+  useTls: false,
+  requiresLogin: false,
+  username: '',
+  defaultCharset: 'utf-8',
+  posterName: 'Ana',
+  posterEmail: 'ana@example.org',
+  signature: '',
+  maxFetch: 500,
+};
+
+export const SUBSCRIBED_DEMO_GROUPS = ['sci.astro.amateur'];
