@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { AppState, type AppStateStatus } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { AdaptersContext } from '../../src/adapters/AdaptersContext';
@@ -69,5 +70,15 @@ export async function renderMessage(context: ServerContext, articleId: string) {
 
 export async function pullToRefresh(listTestId: string): Promise<void> {
   await act(async () => screen.getByTestId(listTestId).props.refreshControl.props.onRefresh());
+  await flushUpdates();
+}
+
+/** Calls each listener that the app has added to the preset's mock of AppState and not removed. */
+export async function changeAppState(appState: AppStateStatus): Promise<void> {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const activeCalls = calls.filter(
+    (_, index) => results[index]?.value.remove.mock.calls.length === 0,
+  );
+  await act(async () => activeCalls.forEach(([, listener]) => listener(appState)));
   await flushUpdates();
 }

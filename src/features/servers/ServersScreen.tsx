@@ -7,13 +7,18 @@ import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { PendingScreen } from '../errors/PendingScreen';
+import { useRunAction } from '../errors/useRunAction';
 import { openServerForm } from '../shell/routes';
+import { refreshAllServers } from './serverActions';
 import { SERVER_AVATAR_SIZE } from './ServerAvatar';
 import { ServerRow } from './ServerRow';
 import { useListServersQuery } from './serversApi';
+import { useForegroundRefresh } from './useForegroundRefresh';
 
 export function ServersScreen() {
   const { data: servers, error } = useListServersQuery();
+  const runAction = useRunAction();
+  useForegroundRefresh();
   if (!servers) return <PendingScreen error={error} />;
   return (
     <Screen>
@@ -25,6 +30,7 @@ export function ServersScreen() {
       <List
         testID="server-list"
         data={servers}
+        onRefresh={() => runAction(refreshAllServers())}
         keyExtractor={(server) => server.id}
         renderItem={({ item: server, index }) => (
           <RowCardItem
