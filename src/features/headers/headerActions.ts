@@ -3,9 +3,11 @@ import {
   restoreUnreadState,
   setFavourite,
   setReadState,
+  setWatched,
   type ReadTarget,
 } from '../../database/headerFlags';
 import type { ArticleHeader } from '../../database/headers';
+import { invalidateTags } from '../../store/baseApi';
 import type { AppThunk } from '../../store/createStore';
 import { prefetchBodies } from './bodyActions';
 import { patchCachedRows } from './patchCachedRows';
@@ -33,5 +35,14 @@ export function toggleFavourite(header: ArticleHeader): AppThunk {
   return async (dispatch) => {
     await dispatch(updateHeaders((sql) => setFavourite(sql, header.id, !header.isFavourite)));
     if (!header.isFavourite) await dispatch(prefetchBodies(header.serverId, [header.messageId]));
+  };
+}
+
+/** `isWatched` is the thread's current state. */
+export function toggleWatched(rootId: number, isWatched: boolean): AppThunk {
+  return async (dispatch, _getState, { database }) => {
+    await database.runTransaction((sql) => setWatched(sql, rootId, !isWatched));
+    // The list of watched threads gains or loses a row, which a patch cannot do.
+    dispatch(invalidateTags(['Header', 'Count']));
   };
 }

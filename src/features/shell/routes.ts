@@ -27,3 +27,12 @@ export function openCompose(
 ): void {
   router.push({ pathname: '/compose', params });
 }
+
+/** Opens the thread that contains `headerId` on one scroll. */
+export function openConversation(headerId: number): void {
+  router.push(`/conversation/${headerId}`);
+}
+
+export function openKillFileRules(): void {
+  router.push('/mute-rules');
+}
