@@ -2,8 +2,23 @@ import { FakeNntpServer } from '../../test/fakes/FakeNntpServer';
 import { formatArticle } from '../../test/fakes/formatArticle';
 import { createDemoArticles, type DemoGroup } from './demoPost';
 import { astronomyGroup } from './groups/astronomy';
+import { cLanguageGroup } from './groups/cLanguage';
+import { folkloreGroup, risksGroup, testGroup } from './groups/computing';
+import { sourdoughGroup, woodworkingGroup } from './groups/crafts';
+import { hikingGroup } from './groups/hiking';
+import { quietGroups } from './groups/quietGroups';
 
-const DEMO_GROUPS: DemoGroup[] = [astronomyGroup];
+const DEMO_GROUPS: DemoGroup[] = [
+  astronomyGroup,
+  cLanguageGroup,
+  folkloreGroup,
+  hikingGroup,
+  risksGroup,
+  sourdoughGroup,
+  testGroup,
+  woodworkingGroup,
+  ...quietGroups,
+];
 
 /** The fake server, filled with fictional discussions whose dates are relative to now. */
 export function createDemoServer(): FakeNntpServer {

@@ -15,4 +15,13 @@ export const DEMO_SERVER_SETTINGS: ServerSettings = {
   maxFetch: 500,
 };
 
-export const SUBSCRIBED_DEMO_GROUPS = ['sci.astro.amateur'];
+export const SUBSCRIBED_DEMO_GROUPS = [
+  { name: 'alt.folklore.computers' },
+  { name: 'comp.lang.c' },
+  { name: 'comp.risks' },
+  { name: 'hk.rec.hiking', charsetOverride: 'big5' },
+  { name: 'news.software.readers' },
+  { name: 'rec.food.sourdough' },
+  { name: 'rec.woodworking' },
+  { name: 'sci.astro.amateur' },
+];

@@ -30,6 +30,11 @@ interface Parent {
   text: string;
 }
 
+/** Returns a `replies` value in which each of `posts` answers the one before it. */
+export function chainReplies(posts: DemoPost[]): DemoPost[] {
+  return posts.reduceRight<DemoPost[]>((replies, post) => [{ ...post, replies }], []);
+}
+
 function formatQuotation({ senderName, text }: Parent, lineCount: number): string {
   const lines = text.split('\n').slice(-lineCount);
   const quotedLines = lines.map((line) =>

@@ -1,5 +1,5 @@
 import type { Adapters } from '../../src/adapters/types';
-import { upsertSubscription } from '../../src/database/subscriptions';
+import { setCharsetOverride, upsertSubscription } from '../../src/database/subscriptions';
 import { fetchGroupList } from '../../src/sync/fetchGroupList';
 import { refreshGroups } from '../../src/sync/refreshGroups';
 import { saveServer } from '../../src/sync/saveServer';
@@ -17,8 +17,10 @@ export async function addDemoServer(adapters: Adapters): Promise<void> {
     password: null,
     isVerified: true,
   });
-  for (const name of SUBSCRIBED_DEMO_GROUPS)
-    await upsertSubscription(services.database, server, name);
+  for (const { name, charsetOverride = null } of SUBSCRIBED_DEMO_GROUPS) {
+    const subscriptionId = await upsertSubscription(services.database, server, name);
+    await setCharsetOverride(services.database, subscriptionId, charsetOverride);
+  }
   await adapters.settingsStorage.setItem(MARKER_KEY, 'true');
   try {
     await fetchGroupList(services, server.id);

@@ -56,6 +56,28 @@ export const astronomyGroup: DemoGroup = {
   threads: [
     jupiterThread,
     {
+      subject: '今晚西貢觀星有人去嗎？',
+      from: '陳大文 <taiman@example.org>',
+      minutesAgo: 206,
+      headers: { 'Content-Type': 'text/plain; charset=UTF-8' },
+      body: '天文台話今晚天晴，月亮凌晨先出。我九點到東壩，會帶一支八吋鏡。',
+    },
+    {
+      subject: 'Collimation without a laser',
+      from: 'Bo',
+      minutesAgo: 5600,
+      body: `A film canister with a pinhole in its lid gets you most of the way. For
+the rest, defocus on a bright star and turn the screws until the shadow
+of the secondary sits in the middle of the rings.`,
+    },
+    {
+      subject: 'Quadrantids report',
+      from: 'Noor',
+      minutesAgo: 7300,
+      body: `Sixty-one meteors in two hours from a frozen allotment, and one fireball
+that cast a shadow. The flask gave out before the sky did.`,
+    },
+    {
       subject: 'Dew heater from a USB power bank: how many watts are enough?',
       from: 'Emre',
       minutesAgo: 61,
