@@ -1,0 +1,56 @@
+import type { DecodedArticle } from '../../mime/decodeArticle';
+import { getPlainText } from '../../mime/getPlainText';
+import { baseApi, createServicesQuery } from '../../store/baseApi';
+import { getAttachmentDirectory } from '../../sync/filePaths';
+import { readArticle, type ArticleLocator } from '../../sync/readArticle';
+import type { Services } from '../../sync/services';
+import { getBodyTag } from '../headers/bodyActions';
+import { storeAttachments, type Attachment } from './attachments';
+
+/** A decoded article without bytes: each attachment refers to a file. */
+export interface ArticleContent extends Omit<
+  DecodedArticle,
+  'textPart' | 'htmlPart' | 'attachments'
+> {
+  bodyId: number;
+  forcedCharset: string | null;
+  /** The text part, or the text of the HTML when the article has no text part. */
+  text: string;
+  /** Unsanitised. Null unless HTML is the article's only text. */
+  html: string | null;
+  attachments: Attachment[];
+}
+
+async function readArticleContent(
+  { adapters, database }: Services,
+  locator: ArticleLocator,
+): Promise<ArticleContent | null> {
+  const storedArticle = await readArticle(database, locator);
+  if (!storedArticle) return null;
+  const { body, article } = storedArticle;
+  const { textPart, htmlPart = null, attachments, ...headerFields } = article;
+  const directory = getAttachmentDirectory(locator.serverId, body.id);
+  return {
+    ...headerFields,
+    bodyId: body.id,
+    forcedCharset: body.forcedCharset,
+    text: getPlainText(article),
+    html: textPart === '' ? htmlPart : null,
+    attachments: await storeAttachments(adapters.cacheFiles, directory, attachments),
+  };
+}
+
+const { useGetArticleContentQuery } = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getArticleContent: build.query<ArticleContent | null, ArticleLocator>({
+      queryFn: createServicesQuery(readArticleContent),
+      providesTags: (_result, _error, { messageId }) => [getBodyTag(messageId)],
+    }),
+  }),
+});
+
+/** `content` is undefined while it is being read, and null when no body is stored. */
+export function useArticleContent({ serverId, subscriptionId, messageId }: ArticleLocator) {
+  const { currentData, error } = useGetArticleContentQuery({ serverId, subscriptionId, messageId });
+  return { content: currentData, error };
+}
