@@ -1,0 +1,59 @@
+import { useMemo } from 'react';
+import { Text as NativeText, ScrollView } from 'react-native';
+import { Text, type TextAppearance } from '../../ui/Text';
+import { createStyles } from '../../ui/theme';
+import type { TextBlock } from './bodyBlock';
+import { isRightToLeft } from './isRightToLeft';
+import { getQuoteColor } from './QuoteBars';
+import { splitAtLinks } from './splitAtLinks';
+
+interface BlockTextProps {
+  block: TextBlock;
+  onLinkPress(url: string): void;
+}
+
+function getAppearance({ kind, quoteDepth, isFixedWidth }: TextBlock): TextAppearance {
+  if (kind === 'signature') return { variant: 'code', color: 'muted' };
+  if (kind === 'attribution') return { variant: 'secondary', color: 'muted' };
+  return {
+    variant: isFixedWidth ? 'code' : 'body',
+    color: quoteDepth > 0 ? getQuoteColor(quoteDepth) : 'text',
+  };
+}
+
+export function BlockText({ block, onLinkPress }: BlockTextProps) {
+  const styles = useStyles();
+  const spans = useMemo(() => splitAtLinks(block.text), [block.text]);
+  const isMirrored = !block.isFixedWidth && isRightToLeft(block.text);
+  const content = (
+    <Text selectable {...getAppearance(block)} style={isMirrored && styles.rightToLeft}>
+      {spans.map(({ text, url }, index) =>
+        url ? (
+          <NativeText key={index} role="link" style={styles.link} onPress={() => onLinkPress(url)}>
+            {text}
+          </NativeText>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  );
+  if (!block.isFixedWidth) return content;
+  // The key resets the scroll offset when a list recycles the row.
+  return (
+    <ScrollView
+      key={block.key}
+      horizontal
+      tabIndex={0}
+      alwaysBounceHorizontal={false}
+      persistentScrollbar
+    >
+      {content}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  link: { color: colors.violet, textDecorationLine: 'underline' },
+  rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
+}));
