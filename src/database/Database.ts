@@ -18,7 +18,7 @@ export class Database implements Sql {
   private readonly queue = new TaskQueue();
   private readonly unqueuedSql: Sql;
 
-  constructor(connection: SqliteConnection) {
+  constructor(private readonly connection: SqliteConnection) {
     this.unqueuedSql = {
       runQuery: (statement, parameters = []) =>
         connection.queryRows(
@@ -30,6 +30,11 @@ export class Database implements Sql {
 
   runQuery<Row = never>(statement: string, parameters?: SqlParameter[]): Promise<Row[]> {
     return this.queue.enqueueTask(() => this.unqueuedSql.runQuery<Row>(statement, parameters));
+  }
+
+  /** Steps each statement of `script` to completion and discards its rows. */
+  runScript(script: string): Promise<void> {
+    return this.queue.enqueueTask(() => this.connection.executeScript(script));
   }
 
   /** `task` must use its `sql` argument: a query on the database would wait for `task` forever. */

@@ -114,13 +114,14 @@ CREATE TABLE headers (
   reference_ids TEXT NOT NULL,
   UNIQUE (message_id, subscription_id)
 );
-CREATE INDEX headers_by_root ON headers (root_id);
+CREATE INDEX headers_by_root ON headers (root_id, parent_id);
 CREATE INDEX headers_by_date ON headers (subscription_id, date);
 CREATE INDEX roots_by_subject ON headers (subscription_id, subject_key) WHERE parent_id IS NULL;
 CREATE INDEX subject_only_replies ON headers (subscription_id, subject_key)
   WHERE is_subject_only_reply;
 CREATE INDEX favourite_headers ON headers (subscription_id, date) WHERE is_favourite;
 CREATE INDEX own_headers ON headers (date) WHERE is_own;
+CREATE INDEX filtered_headers ON headers (subscription_id, date) WHERE is_filtered;
 
 -- References that would become the header's parent if their article arrived.
 CREATE TABLE unresolved_references (
