@@ -1,19 +1,27 @@
 import { Buffer } from 'buffer';
 import iconv from 'iconv-lite';
 import { convertToBytes, convertToByteString, type ByteString } from '../primitives/byteString';
+import { findCodec, isAsciiCompatible, ISO_2022_JP_CODEC, LATIN_1_CODEC } from './charsetLabels';
 
-// Browsers read the ISO-8859-1 label as Windows-1252, which defines bytes 0x80 to 0x9F.
-const FALLBACK_CODEC = 'windows-1252';
-
-/** True when the decoded text depends on the charset. ESC starts an ISO-2022 sequence. */
+/** True when ASCII-compatible charsets differ on `bytes`. ESC starts an ISO-2022 sequence. */
 export function isCharsetDependent(bytes: ByteString): boolean {
   return /[\x1b\x80-\xff]/.test(bytes);
 }
 
+// Every line starts in ASCII (RFC 1468), so a missing escape sequence affects one line only.
+function decodeIso2022Jp(bytes: ByteString): string {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loaded on first use.
+  const { convert }: typeof import('encoding-japanese') = require('encoding-japanese');
+  return bytes.replace(/[^\r\n]+/g, (line) =>
+    convert(line, { from: 'JIS', to: 'UNICODE', type: 'string' }),
+  );
+}
+
 /** Decodes `bytes` as `charset`, or as ISO-8859-1 when `charset` is unknown. */
 export function decodeText(bytes: ByteString, charset: string): string {
-  if (!isCharsetDependent(bytes)) return bytes;
-  const codec = iconv.encodingExists(charset) ? charset : FALLBACK_CODEC;
+  if (!isCharsetDependent(bytes) && isAsciiCompatible(charset)) return bytes;
+  const codec = findCodec(charset) ?? LATIN_1_CODEC;
+  if (codec === ISO_2022_JP_CODEC) return decodeIso2022Jp(bytes);
   return iconv.decode(Buffer.from(convertToBytes(bytes).buffer), codec);
 }
 

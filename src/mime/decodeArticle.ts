@@ -1,27 +1,17 @@
-import { convertToByteString, type ByteString } from '../primitives/byteString';
-import { decodeText } from './charset';
+import { AppError } from '../primitives/AppError';
+import { convertToByteString } from '../primitives/byteString';
+import { MAX_ARTICLE_BYTES } from '../primitives/limits';
+import type { DecodedAttachment } from './attachments';
+import { BodyDecoder } from './BodyDecoder';
+import { findCodec } from './charsetLabels';
 import { decodeHeaderText } from './decodeHeaderText';
 import { parseDate } from './parseDate';
+import { parseEntity } from './parseEntity';
 import { parseFrom, type Sender } from './parseFrom';
 import { parseReferences } from './parseReferences';
-import { decodeBase64, decodeQuotedPrintable } from './transferEncoding';
+import { selectBodyCharset, selectHeaderCharset, type DecodeOptions } from './selectCharset';
 
-export interface DecodeOptions {
-  defaultCharset: string;
-  /** Replaces `defaultCharset` for text that declares no charset. */
-  charsetOverride?: string | null;
-  /** Replaces the declared charset too. */
-  forcedCharset?: string | null;
-}
-
-export interface DecodedAttachment {
-  name: string;
-  mimeType: string;
-  bytes: Uint8Array;
-  isDamaged: boolean;
-  /** The Content-ID without angle brackets, which a `cid:` URL refers to. */
-  contentId?: string;
-}
+export type { DecodedAttachment, DecodeOptions };
 
 export interface DecodedArticle extends Sender {
   subject: string;
@@ -32,7 +22,7 @@ export interface DecodedArticle extends Sender {
   /** Group names, or the single keyword "poster". Empty when the header is absent. */
   followupTo: string[];
   replyTo: Sender | null;
-  /** The charset that decoded the text. */
+  /** The label of the charset that decoded the text, in lower case. */
   charset: string;
   /** The charset label of the text part, when it has one. */
   declaredCharset?: string;
@@ -45,43 +35,41 @@ export interface DecodedArticle extends Sender {
   attachments: DecodedAttachment[];
 }
 
-function parseEntity(entity: ByteString) {
-  const separator = /\r?\n\r?\n/.exec(entity);
-  const headerBlock = entity.slice(0, separator?.index).replace(/\r?\n(?=[ \t])/g, '');
-  const headers = new Map<string, ByteString>();
-  for (const [, name = '', value = ''] of headerBlock.matchAll(/^([!-9;-~]+):[ \t]*(.*)/gm)) {
-    headers.set(name.toLowerCase(), value);
-  }
-  return { headers, body: separator ? entity.slice(separator.index + separator[0].length) : '' };
+function classifyMimeType(mimeType: string): DecodedArticle['contentType'] {
+  if (mimeType.startsWith('multipart/')) return 'multipart';
+  return mimeType === 'text/html' ? 'html' : 'plain';
 }
 
-function decodeBody(body: ByteString, transferEncoding: string): ByteString {
-  if (/base64/i.test(transferEncoding)) return decodeBase64(body);
-  return /quoted-printable/i.test(transferEncoding) ? decodeQuotedPrintable(body) : body;
-}
-
+/** Decodes any bytes. The only error is AppError `limitExceeded`. */
 export function decodeArticle(rawBytes: Uint8Array, options: DecodeOptions): DecodedArticle {
-  const { headers, body } = parseEntity(convertToByteString(rawBytes));
-  const getHeader = (name: string) => headers.get(name) ?? '';
-  const declaredCharset = /charset="?([^\s";]+)/i.exec(getHeader('content-type'))?.[1];
-  const charset =
-    options.forcedCharset ?? declaredCharset ?? options.charsetOverride ?? options.defaultCharset;
-  const getGroupNames = (name: string) =>
-    decodeHeaderText(getHeader(name), charset).match(/[^\s,]+/g) ?? [];
-  const text = decodeText(decodeBody(body, getHeader('content-transfer-encoding')), charset);
+  if (rawBytes.length > MAX_ARTICLE_BYTES) {
+    throw new AppError(
+      'limitExceeded',
+      `Article size ${rawBytes.length} exceeds ${MAX_ARTICLE_BYTES} bytes`,
+    );
+  }
+  const entity = parseEntity(convertToByteString(rawBytes));
+  const bodyDecoder = new BodyDecoder(options);
+  const text = bodyDecoder.decodeEntity(entity);
+  const bodyCharset = selectBodyCharset(options, text.declaredCharset);
+
+  const { getHeader } = entity;
+  const headerCharset = selectHeaderCharset(options, text.declaredCharset);
+  const getHeaderText = (name: string) => decodeHeaderText(getHeader(name), headerCharset);
+  const getGroupNames = (name: string) => getHeaderText(name).match(/[^\s,]+/g) ?? [];
+  const replyTo = parseFrom(getHeader('reply-to'), headerCharset);
   return {
-    ...parseFrom(getHeader('from'), charset),
-    subject: decodeHeaderText(getHeader('subject'), charset),
-    messageId: getHeader('message-id').trim(),
+    ...parseFrom(getHeader('from'), headerCharset),
+    subject: getHeaderText('subject'),
+    messageId: parseReferences(getHeader('message-id'))[0] ?? getHeaderText('message-id'),
     references: parseReferences(getHeader('references')),
     date: parseDate(getHeader('date')),
     newsgroups: getGroupNames('newsgroups'),
     followupTo: getGroupNames('followup-to'),
-    replyTo: headers.has('reply-to') ? parseFrom(getHeader('reply-to'), charset) : null,
-    charset,
-    declaredCharset,
-    contentType: 'plain',
-    textPart: text.replaceAll('\r\n', '\n').trimEnd(),
-    attachments: [],
+    replyTo: replyTo.fromAddress === '' ? null : replyTo,
+    ...text,
+    charset: findCodec(bodyCharset) ? bodyCharset.toLowerCase() : 'iso-8859-1',
+    contentType: classifyMimeType(entity.mimeType),
+    attachments: bodyDecoder.attachments,
   };
 }

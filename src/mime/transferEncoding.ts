@@ -1,14 +1,84 @@
 import type { ByteString } from '../primitives/byteString';
 
-/** Ignores characters outside the alphabet (RFC 2045, section 6.8). */
+export interface DecodedBody {
+  bytes: ByteString;
+  isDamaged: boolean;
+  /** Unencoded text that a server or a mailing list appended to base64 data. */
+  footer?: ByteString;
+}
+
+const IDENTITY_ENCODING = /^(?:[78]-?bits?|binary|none|)$/;
+
+// A line after padding or after an empty line, or a line that starts with a rule such as "-- ".
+const BASE64_FOOTER_START = /=\r?\n|\n\r?\n|\n(?=[-_*~]{2})/;
+// A character outside the alphabet, or a space between two words.
+const NON_BASE64_CHARACTER = /[^A-Za-z0-9+/=\r\n\t ]|\b \b/g;
+const MAX_NON_BASE64_RATIO = 0.1;
+
+function decodeBase64Digits(digits: string): ByteString {
+  // A single digit after the last complete group holds less than one byte.
+  const usableDigits = digits.length % 4 === 1 ? digits.slice(0, -1) : digits;
+  return atob(usableDigits.padEnd(Math.ceil(usableDigits.length / 4) * 4, '='));
+}
+
+function removeNonBase64Characters(encoded: ByteString): string {
+  return encoded.replace(/[^A-Za-z0-9+/=]+/g, '');
+}
+
+/** Ignores characters outside the alphabet (RFC 2045, section 6.8) and continues after padding. */
 export function decodeBase64(encoded: ByteString): ByteString {
-  const digits = encoded.replace(/[^A-Za-z0-9+/]+/g, '');
-  return atob(digits.length % 4 === 1 ? digits.slice(0, -1) : digits);
+  return removeNonBase64Characters(encoded).split(/=+/).map(decodeBase64Digits).join('');
+}
+
+function findBase64FooterOffset(body: ByteString): number {
+  const dataOffset = Math.max(body.search(/[^\r\n]/), 0);
+  const match = BASE64_FOOTER_START.exec(body.slice(dataOffset));
+  if (!match) return body.length;
+  const footerOffset = dataOffset + match.index + match[0].length;
+  return body.slice(footerOffset).search(NON_BASE64_CHARACTER) === -1 ? body.length : footerOffset;
+}
+
+function decodeMalformedBase64Body(body: ByteString): DecodedBody {
+  const footerOffset = findBase64FooterOffset(body);
+  const data = body.slice(0, footerOffset);
+  const invalidCount = data.length - data.replace(NON_BASE64_CHARACTER, '').length;
+  // Gateways sometimes decode a body and leave its Content-Transfer-Encoding in place.
+  if (invalidCount > data.length * MAX_NON_BASE64_RATIO) return { bytes: body, isDamaged: true };
+  const digits = removeNonBase64Characters(data);
+  const remainder = digits.length % 4;
+  const lacksOnlyPadding = remainder > 1 && invalidCount === 0 && !digits.endsWith('=');
+  return {
+    bytes: decodeBase64(digits),
+    isDamaged: remainder !== 0 && !lacksOnlyPadding,
+    footer: body.slice(footerOffset),
+  };
+}
+
+function decodeBase64Body(body: ByteString): DecodedBody {
+  try {
+    // atob skips line ends, so well-formed data takes one native call.
+    return { bytes: atob(body), isDamaged: false };
+  } catch {
+    return decodeMalformedBase64Body(body);
+  }
+}
+
+export function decodeHexByte(hexDigits: string): ByteString {
+  return String.fromCharCode(parseInt(hexDigits, 16));
 }
 
 /** An "=" that starts neither an escape nor a soft line break stays literal. */
 export function decodeQuotedPrintable(encoded: ByteString): ByteString {
-  return encoded.replace(/=(?:([0-9A-Fa-f]{2})|[ \t]*\r?\n)/g, (_match, hexDigits?: string) =>
-    hexDigits ? String.fromCharCode(parseInt(hexDigits, 16)) : '',
+  return encoded.replace(/=(?:([0-9A-Fa-f]{2})|[ \t]*\r?\n|$)/g, (_match, hexDigits?: string) =>
+    hexDigits ? decodeHexByte(hexDigits) : '',
   );
+}
+
+/** `encoding` is in lower case. An unknown one leaves `body` as it is and marks it damaged. */
+export function decodeTransferEncoding(body: ByteString, encoding: string): DecodedBody {
+  if (encoding === 'base64') return decodeBase64Body(body);
+  if (encoding === 'quoted-printable') {
+    return { bytes: decodeQuotedPrintable(body), isDamaged: false };
+  }
+  return { bytes: body, isDamaged: !IDENTITY_ENCODING.test(encoding) };
 }
