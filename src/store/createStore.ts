@@ -7,11 +7,18 @@ import {
 } from '@reduxjs/toolkit';
 import type { Services } from '../sync/services';
 import { baseApi } from './baseApi';
+import { downloadSlice } from './downloadSlice';
 import { groupListSlice } from './groupListSlice';
 import { refreshSlice } from './refreshSlice';
 import { loadSettings, settingsSlice } from './settingsSlice';
 
-const rootReducer = combineSlices(baseApi, settingsSlice, refreshSlice, groupListSlice);
+const rootReducer = combineSlices(
+  baseApi,
+  settingsSlice,
+  refreshSlice,
+  groupListSlice,
+  downloadSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

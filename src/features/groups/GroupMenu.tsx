@@ -1,8 +1,10 @@
 import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
+import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { MinusCircleIcon } from 'phosphor-react-native/src/icons/MinusCircle';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import type { Subscription } from '../../database/subscriptions';
 import { SheetMenu } from '../../ui/SheetMenu';
+import { useDownload } from '../download/useDownload';
 import { describeUnreadCount } from '../headers/headerLabels';
 import { useMarkRead } from '../headers/useMarkRead';
 import { useUnsubscribe } from './useUnsubscribe';
@@ -15,6 +17,7 @@ interface GroupMenuProps {
 
 export function GroupMenu({ subscription, onChooseCharset, onClose }: GroupMenuProps) {
   const markRead = useMarkRead();
+  const requestDownload = useDownload(subscription.serverId);
   const requestUnsubscribe = useUnsubscribe();
   return (
     <SheetMenu
@@ -26,6 +29,11 @@ export function GroupMenu({ subscription, onChooseCharset, onClose }: GroupMenuP
           label: 'Mark group read',
           icon: ChecksIcon,
           onPress: () => markRead({ kind: 'group', id: subscription.id }),
+        },
+        {
+          label: 'Download for offline',
+          icon: DownloadSimpleIcon,
+          onPress: () => requestDownload([subscription.id]),
         },
         { label: 'Character set', icon: TranslateIcon, onPress: onChooseCharset },
         {

@@ -1,10 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
+import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import type { Server } from '../../database/servers';
 import type { Subscription } from '../../database/subscriptions';
 import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
 import { Screen, Toolbar } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { DownloadStatus } from '../download/DownloadStatus';
+import { useDownload } from '../download/useDownload';
 import { PendingScreen } from '../errors/PendingScreen';
 import { RefreshAlert } from '../refresh/RefreshAlert';
 import { RefreshButton } from '../refresh/RefreshButton';
@@ -17,6 +21,7 @@ import { ServerSummary } from './ServerSummary';
 
 function Groups({ server, subscriptions }: { server: Server; subscriptions: Subscription[] }) {
   const refresh = useRefresh({ serverId: server.id }, subscriptions);
+  const requestDownload = useDownload(server.id);
   const fetchTimes = subscriptions.flatMap(({ lastFetchedAt }) => lastFetchedAt ?? []);
   const lastFetchedAt = fetchTimes.length > 0 ? Math.min(...fetchTimes) : null;
   return (
@@ -25,6 +30,11 @@ function Groups({ server, subscriptions }: { server: Server; subscriptions: Subs
         {subscriptions.length > 0 && (
           <>
             <RefreshButton refresh={refresh} />
+            <IconButton
+              label="Download all groups for offline"
+              icon={DownloadSimpleIcon}
+              onPress={() => requestDownload(subscriptions.map(({ id }) => id))}
+            />
             <Button label="Browse" icon={CompassIcon} onPress={() => openGroupBrowser(server.id)} />
           </>
         )}
@@ -37,6 +47,7 @@ function Groups({ server, subscriptions }: { server: Server; subscriptions: Subs
           isRefreshing={refresh.isRefreshing}
         />
         <RefreshAlert refresh={refresh} serverId={server.id} lastFetchedAt={lastFetchedAt} />
+        <DownloadStatus serverId={server.id} />
       </Toolbar>
       <GroupList
         serverId={server.id}

@@ -7,6 +7,9 @@ import type { AppDispatch, AppThunk } from '../../store/createStore';
 import { refreshEnded, refreshStarted } from '../../store/refreshSlice';
 import { fetchOlderHeaders } from '../../sync/fetchOlderHeaders';
 import { refreshGroups } from '../../sync/refreshGroups';
+import { downloadAfterRefresh } from '../download/downloadActions';
+import { prefetchReplyBodies } from '../inbox/inboxActions';
+import { applyRetentionAfterRefresh } from '../storage/storageActions';
 
 export const STALE_AFTER_MS = 5 * 60_000;
 const LIST_UPDATE_INTERVAL_MS = 500;
@@ -36,6 +39,21 @@ function isStale({ lastFetchedAt }: Subscription): boolean {
   return lastFetchedAt === null || Date.now() - lastFetchedAt >= STALE_AFTER_MS;
 }
 
+/** Does not reject: a failed task loses nothing, and the next refresh repeats it. */
+async function runTasksAfterRefresh(
+  dispatch: AppDispatch,
+  serverId: string,
+  subscriptionIds: number[],
+) {
+  await Promise.allSettled([
+    // In sequence, so that no reply is requested twice.
+    dispatch(prefetchReplyBodies(serverId)).finally(() =>
+      dispatch(downloadAfterRefresh(serverId, subscriptionIds)),
+    ),
+    dispatch(applyRetentionAfterRefresh(serverId, subscriptionIds)),
+  ]);
+}
+
 /** Fetches new headers. A failure is recorded in the store and returned, not thrown. */
 export function refreshSubscriptions(target: RefreshTarget): AppThunk<Failure | undefined> {
   return async (dispatch, getState, services) => {
@@ -57,6 +75,8 @@ export function refreshSubscriptions(target: RefreshTarget): AppThunk<Failure | 
       await runWithListUpdates(dispatch, (onBatchStored) =>
         refreshGroups(services, serverId, { subscriptionIds, onBatchStored }),
       );
+      // Not awaited: the refresh indicator stops when the headers are stored.
+      void runTasksAfterRefresh(dispatch, serverId, subscriptionIds);
     } catch (error) {
       if (!hasErrorCode(error, 'cancelled')) failure = convertToFailure(error);
     }
