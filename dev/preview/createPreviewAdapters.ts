@@ -48,6 +48,10 @@ export function createPreviewAdapters(): Adapters {
     pickDocument: pickBrowserDocument,
     sharing: browserSharing,
     HtmlView: IframeHtmlView,
+    setAppearance(appearance) {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
   };
   return adapters;

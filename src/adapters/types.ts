@@ -120,5 +120,7 @@ export interface Adapters {
   pickDocument(): Promise<PickedDocument | null>;
   sharing: Sharing;
   HtmlView: ComponentType<HtmlViewProps>;
+  /** Sets the colour scheme of the system's views inside the app, such as pickers. */
+  setAppearance(appearance: 'system' | 'dark' | 'light'): void;
   getRandomBytes(byteCount: number): Uint8Array;
 }

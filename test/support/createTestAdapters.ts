@@ -30,6 +30,7 @@ export function createTestAdapters() {
       openSystemSettings: jest.fn().mockResolvedValue(undefined),
     },
     HtmlView: jest.fn().mockReturnValue(null),
+    setAppearance: jest.fn(),
     getRandomBytes: (byteCount: number) => Uint8Array.from(randomBytes(byteCount)),
   } satisfies Adapters;
 }
