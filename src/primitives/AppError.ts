@@ -16,6 +16,7 @@ export type ErrorCode =
   | 'noSuchArticle'
   | 'postingNotAllowed'
   | 'postRejected'
+  | 'earlierVersionPosted'
   | 'unexpectedResponse'
   | 'invalidCommand'
   | 'limitExceeded'

@@ -97,6 +97,11 @@ const DESCRIPTIONS: Record<ErrorCode, FailureDescription> = {
     message: 'Your message is saved.',
     remedy: 'none',
   },
+  earlierVersionPosted: {
+    title: 'An earlier version was posted',
+    message: 'It reached the server before your changes. Sending this one posts a second message.',
+    remedy: 'none',
+  },
   unexpectedResponse: {
     title: 'Unexpected answer from server',
     message: 'Check that the host and port belong to a news server.',
