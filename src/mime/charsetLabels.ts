@@ -21,6 +21,7 @@ const LABELS_BY_CODEC = {
   maccyrillic: 'macukrainian',
   maccenteuro: 'macce',
   gb18030: 'gb2312 gb231280 csgb2312 csiso58gb231280 isoir58 euccn cngb gbk',
+  big5: 'xbig5 big5eten',
   eucjp: 'cseucpkdfmtjapanese',
   utf8: 'unicode20utf8',
   utf7: 'unicode11utf7 csunicode11utf7 unicode20utf7',

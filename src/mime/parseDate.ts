@@ -1,38 +1,87 @@
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 
-// RFC 5322, section 4.3 defines these names and reads every other name as UTC.
-const ZONE_OFFSET_HOURS = new Map(
-  Object.entries({ EDT: -4, EST: -5, CDT: -5, CST: -6, MDT: -6, MST: -7, PDT: -7, PST: -8 }),
-);
+// The names of RFC 5322, section 4.3, then names common on Usenet. Any other name means UTC.
+const ZONE_OFFSET_HOURS = new Map([
+  ...Object.entries({ EDT: -4, EST: -5, CDT: -5, CST: -6, MDT: -6, MST: -7, PDT: -7, PST: -8 }),
+  ...Object.entries({ BST: 1, CET: 1, MET: 1, MEZ: 1, CEST: 2, MEST: 2, MESZ: 2, EET: 2, EEST: 3 }),
+  ...Object.entries({ HST: -10, HKT: 8, JST: 9, KST: 9, AEST: 10, AEDT: 11, NZST: 12, NZDT: 13 }),
+]);
 
-const DATE_TIME =
-  /\b(\d\d?)[\s-]+([a-z]{3})[a-z]*[\s-]+(\d{2,4})\s+(\d\d?):(\d\d)(?::(\d\d))?\s*([+-]\d{4}|[a-z]+)?/i;
+// Bounds the work of the patterns below.
+const MAX_DATE_LENGTH = 128;
+const MIN_YEAR = 1900;
 
-function parseYear(digits: string): number {
+// "4 Jan 2027" (RFC 5322) and "4-Jan-87" (RFC 850).
+const DAY_FIRST_DATE = /\b(\d\d?)[\s-]*([a-z]{3})[a-z]*[\s,.-]*(\d{2,4})(?![\d:])/i;
+// "Jan 4 10:00:00 EST 1987" (ctime) and "January 4, 2027".
+const MONTH_FIRST_DATE = /\b([a-z]{3})[a-z]*\s+(\d\d?),?\s(?:.*?\s)??(\d{4})\b/i;
+// "2027-01-04" (ISO 8601) and "2027/01/04".
+const YEAR_FIRST_DATE = /\b(\d{4})[/-](\d\d)[/-](\d\d)/;
+const TIME = /(\d+):(\d\d?)(?::(\d\d?)(?:\.\d+)?)?\s*([ap]m\b)?(.*)/i;
+const NUMERIC_ZONE = /^\s*(?:[a-z]+\s*)?([+-])(\d\d?):?(\d\d)?\b/i;
+
+function parseYear(digits = ''): number {
   const year = Number(digits);
   if (digits.length === 4) return year;
   return year < 50 ? year + 2000 : year + 1900;
 }
 
-function parseZoneOffsetMinutes(zone: string): number {
-  const offset = Number(zone);
-  if (Number.isNaN(offset)) return (ZONE_OFFSET_HOURS.get(zone.toUpperCase()) ?? 0) * 60;
-  return Math.trunc(offset / 100) * 60 + (offset % 100);
+function findMonthIndex(name = ''): number {
+  return MONTHS.indexOf(name.toLowerCase());
 }
 
-/** Parses an RFC 5322 date, obsolete forms included, to epoch milliseconds. */
-export function parseDate(value: string): number | null {
-  const match = DATE_TIME.exec(value);
-  if (!match) return null;
-  const [, dayText, monthName = '', yearText = '', hourText, minuteText, secondText, zone] = match;
-  const monthIndex = MONTHS.indexOf(monthName.toLowerCase());
-  const day = Number(dayText);
-  const hour = Number(hourText);
-  const minute = Number(minuteText);
-  const second = Number(secondText ?? 0);
-  if (monthIndex === -1 || day < 1 || day > 31 || hour > 23 || minute > 59 || second > 60) {
-    return null;
+/** Returns midnight UTC of the date, or null when the calendar has no such date. */
+function getDayStart(year: number, monthIndex: number, day: number): number | null {
+  if (year < MIN_YEAR || monthIndex < 0 || monthIndex > 11 || day < 1) return null;
+  const dayStart = Date.UTC(year, monthIndex, day);
+  return dayStart < Date.UTC(year, monthIndex + 1, 1) ? dayStart : null;
+}
+
+function parseDayFirstDate(value: string): number | null {
+  const match = DAY_FIRST_DATE.exec(value);
+  return match && getDayStart(parseYear(match[3]), findMonthIndex(match[2]), Number(match[1]));
+}
+
+function parseMonthFirstDate(value: string): number | null {
+  const match = MONTH_FIRST_DATE.exec(value);
+  return match && getDayStart(parseYear(match[3]), findMonthIndex(match[1]), Number(match[2]));
+}
+
+function parseYearFirstDate(value: string): number | null {
+  const match = YEAR_FIRST_DATE.exec(value);
+  return match && getDayStart(parseYear(match[1]), Number(match[2]) - 1, Number(match[3]));
+}
+
+function parseZoneOffsetMinutes(zone = ''): number {
+  const match = NUMERIC_ZONE.exec(zone);
+  if (match) {
+    const minutes = Number(match[2]) * 60 + Number(match[3] ?? 0);
+    return match[1] === '-' ? -minutes : minutes;
   }
-  const utcMinute = minute - parseZoneOffsetMinutes(zone ?? 'GMT');
-  return Date.UTC(parseYear(yearText), monthIndex, day, hour, utcMinute, second);
+  const [name = '', suffix] = zone.toUpperCase().match(/[A-Z]+/g) ?? [];
+  // As in "MET DST".
+  const daylightSavingHours = suffix === 'DST' ? 1 : 0;
+  return ((ZONE_OFFSET_HOURS.get(name) ?? 0) + daylightSavingHours) * 60;
+}
+
+/** Returns milliseconds after midnight UTC: 0 when there is no time, null when it is invalid. */
+function parseTime(value: string): number | null {
+  const match = TIME.exec(value);
+  if (!match) return 0;
+  const [, hourDigits, minuteDigits, secondDigits = '0', meridiem, zone] = match;
+  let hour = Number(hourDigits);
+  const minute = Number(minuteDigits);
+  const second = Number(secondDigits);
+  if (hour > 23 || minute > 59 || second > 60) return null;
+  if (meridiem) hour = (hour % 12) + (meridiem.toLowerCase() === 'pm' ? 12 : 0);
+  return ((hour * 60 + minute - parseZoneOffsetMinutes(zone)) * 60 + second) * 1000;
+}
+
+/** Parses an RFC 5322, RFC 850, ctime or ISO 8601 date to epoch milliseconds. */
+export function parseDate(value: string): number | null {
+  const text = value.slice(0, MAX_DATE_LENGTH).replace(/\([^()]*\)/g, ' ');
+  const dayStart = parseDayFirstDate(text) ?? parseMonthFirstDate(text) ?? parseYearFirstDate(text);
+  if (dayStart === null) return null;
+  const time = parseTime(text);
+  return time === null ? null : dayStart + time;
 }

@@ -9,8 +9,7 @@ export interface DecodedBody {
 
 const IDENTITY_ENCODING = /^(?:[78]-?bits?|binary|none|)$/;
 
-// A line after padding or after an empty line, or a line that starts with a rule such as "-- ".
-const BASE64_FOOTER_START = /=\r?\n|\n\r?\n|\n(?=[-_*~]{2})/;
+const SEPARATOR_LINE = /^[-_*~]{2}/;
 // A character outside the alphabet, or a space between two words.
 const NON_BASE64_CHARACTER = /[^A-Za-z0-9+/=\r\n\t ]|\b \b/g;
 const MAX_NON_BASE64_RATIO = 0.1;
@@ -30,12 +29,24 @@ export function decodeBase64(encoded: ByteString): ByteString {
   return removeNonBase64Characters(encoded).split(/=+/).map(decodeBase64Digits).join('');
 }
 
+/** A footer follows the padding or an empty line, or starts with a separator such as "-- ". */
 function findBase64FooterOffset(body: ByteString): number {
-  const dataOffset = Math.max(body.search(/[^\r\n]/), 0);
-  const match = BASE64_FOOTER_START.exec(body.slice(dataOffset));
-  if (!match) return body.length;
-  const footerOffset = dataOffset + match.index + match[0].length;
-  return body.slice(footerOffset).search(NON_BASE64_CHARACTER) === -1 ? body.length : footerOffset;
+  const invalidOffset = body.search(NON_BASE64_CHARACTER);
+  const endOffset = invalidOffset === -1 ? body.length : body.lastIndexOf('\n', invalidOffset) + 1;
+  const validLines = body.slice(0, endOffset);
+  if (validLines.trim() === '') return body.length;
+  const paddingEndOffset = validLines.lastIndexOf('=') + 1;
+  if (paddingEndOffset > 0 && /[\r\n]/.test(body.charAt(paddingEndOffset))) return paddingEndOffset;
+  const startsFooter = /\n\r?\n$/.test(validLines) || SEPARATOR_LINE.test(body.slice(endOffset));
+  return startsFooter ? endOffset : body.length;
+}
+
+/** True when the length of `digits` shows a loss. Absent or excess padding is not a loss. */
+function hasMissingDigits(digits: string): boolean {
+  return Array.from(digits.matchAll(/([^=]+)(=*)/g)).some(([, run = '', padding = '']) => {
+    const remainder = run.length % 4;
+    return remainder === 1 || (remainder === 2 && padding === '=');
+  });
 }
 
 function decodeMalformedBase64Body(body: ByteString): DecodedBody {
@@ -45,11 +56,9 @@ function decodeMalformedBase64Body(body: ByteString): DecodedBody {
   // Gateways sometimes decode a body and leave its Content-Transfer-Encoding in place.
   if (invalidCount > data.length * MAX_NON_BASE64_RATIO) return { bytes: body, isDamaged: true };
   const digits = removeNonBase64Characters(data);
-  const remainder = digits.length % 4;
-  const lacksOnlyPadding = remainder > 1 && invalidCount === 0 && !digits.endsWith('=');
   return {
     bytes: decodeBase64(digits),
-    isDamaged: remainder !== 0 && !lacksOnlyPadding,
+    isDamaged: invalidCount > 0 ? digits.length % 4 !== 0 : hasMissingDigits(digits),
     footer: body.slice(footerOffset),
   };
 }
