@@ -1,4 +1,5 @@
 import type { Sql } from './Database';
+import type { SqlCondition } from './paging';
 import { JSON_LIST, queryValues } from './statements';
 import { rewriteThreads } from './threads';
 
@@ -15,12 +16,12 @@ async function setFlag(
   sql: Sql,
   column: 'is_read' | 'is_favourite' | 'is_watched',
   value: boolean,
-  { condition, parameter }: { condition: string; parameter: string | number },
+  { condition, parameters }: SqlCondition,
 ): Promise<number[]> {
   const rows = await sql.runQuery<{ id: number; rootId: number }>(
     `UPDATE headers SET ${column} = ? WHERE ${column} != ? AND ${condition}
      RETURNING id, root_id AS rootId`,
-    [value, value, parameter],
+    [value, value, ...parameters],
   );
   if (rows.length > 0)
     await rewriteThreads(
@@ -30,25 +31,42 @@ async function setFlag(
   return rows.map((row) => row.id);
 }
 
+/** Extends a selection of headers to the copies of their articles in other groups. */
+function includeCrossposts({ condition, parameters }: SqlCondition): SqlCondition {
+  return {
+    condition: `message_id IN (SELECT message_id FROM headers WHERE ${condition})`,
+    parameters,
+  };
+}
+
 /** Also changes the copies of crossposted articles in other groups. */
 export function setReadState(sql: Sql, target: ReadTarget, isRead: boolean): Promise<number[]> {
-  return setFlag(sql, 'is_read', isRead, {
-    condition: `message_id IN
-      (SELECT message_id FROM headers WHERE ${TARGET_COLUMNS[target.kind]} = ?)`,
-    parameter: target.id,
-  });
+  const selection = { condition: `${TARGET_COLUMNS[target.kind]} = ?`, parameters: [target.id] };
+  return setFlag(sql, 'is_read', isRead, includeCrossposts(selection));
+}
+
+export function markArticleNumbersRead(
+  sql: Sql,
+  subscriptionId: number,
+  articleNumbers: number[],
+): Promise<number[]> {
+  const selection = {
+    condition: `subscription_id = ? AND article_number IN ${JSON_LIST}`,
+    parameters: [subscriptionId, JSON.stringify(articleNumbers)],
+  };
+  return setFlag(sql, 'is_read', true, includeCrossposts(selection));
 }
 
 /** Changes exactly `headerIds`, which is how a result of setReadState is undone. */
 export function restoreUnreadState(sql: Sql, headerIds: number[]): Promise<number[]> {
   return setFlag(sql, 'is_read', false, {
     condition: `id IN ${JSON_LIST}`,
-    parameter: JSON.stringify(headerIds),
+    parameters: [JSON.stringify(headerIds)],
   });
 }
 
 export function setFavourite(sql: Sql, headerId: number, isFavourite: boolean): Promise<number[]> {
-  return setFlag(sql, 'is_favourite', isFavourite, { condition: 'id = ?', parameter: headerId });
+  return setFlag(sql, 'is_favourite', isFavourite, { condition: 'id = ?', parameters: [headerId] });
 }
 
 export async function countFavourites(sql: Sql, subscriptionId: number): Promise<number> {
@@ -63,7 +81,7 @@ export async function countFavourites(sql: Sql, subscriptionId: number): Promise
 /** A thread is watched while any of its headers is, so watching survives a change of root. */
 export function setWatched(sql: Sql, rootId: number, isWatched: boolean): Promise<number[]> {
   const condition = isWatched ? 'id = ?' : 'root_id = ?';
-  return setFlag(sql, 'is_watched', isWatched, { condition, parameter: rootId });
+  return setFlag(sql, 'is_watched', isWatched, { condition, parameters: [rootId] });
 }
 
 const IS_OWN_HEADER = `(
@@ -89,6 +107,9 @@ export async function initializeFlags(sql: Sql, firstHeaderId: number): Promise<
   await sql.runQuery(`UPDATE headers SET is_read = 1 WHERE id >= ? AND ${WAS_READ_BEFORE}`, [
     firstHeaderId,
   ]);
+  // A read range can cover a crosspost whose copy in another group is stored as unread.
+  const newReadHeaders = { condition: 'id >= ? AND is_read', parameters: [firstHeaderId] };
+  await setFlag(sql, 'is_read', true, includeCrossposts(newReadHeaders));
 }
 
 /** Recomputes `isOwn` after the server's from-address changed. */

@@ -1,0 +1,1 @@
+export { NewsrcImportScreen as default } from '../../src/features/newsrc/NewsrcImportScreen';
