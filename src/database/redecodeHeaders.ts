@@ -2,16 +2,24 @@ import type { ByteString } from '../primitives/byteString';
 import { deleteBodyTexts } from './bodies';
 import type { Sql } from './Database';
 import { decodeHeaderFields, getTextValues, TEXT_COLUMNS } from './headerText';
+import { applyKillFileRules } from './killFileMatching';
 import { queryValues, runWithRows } from './statements';
 import { rebuildThreads } from './storeHeaders';
 import { getEffectiveCharset, getSubscription } from './subscriptions';
+
+interface RawHeaderRow {
+  id: number;
+  rootId: number;
+  rawSubject: ByteString;
+  rawFrom: ByteString;
+}
 
 /** Decodes the stored subjects and senders again after the subscription's charset changed. */
 export async function redecodeHeaders(sql: Sql, subscriptionId: number): Promise<void> {
   const subscription = await getSubscription(sql, subscriptionId);
   const charset = getEffectiveCharset(subscription);
-  const rows = await sql.runQuery<{ id: number; rawSubject: ByteString; rawFrom: ByteString }>(
-    `SELECT id, raw_subject AS rawSubject, raw_from AS rawFrom FROM headers
+  const rows = await sql.runQuery<RawHeaderRow>(
+    `SELECT id, root_id AS rootId, raw_subject AS rawSubject, raw_from AS rawFrom FROM headers
      WHERE subscription_id = ? AND raw_subject IS NOT NULL`,
     [subscriptionId],
   );
@@ -26,6 +34,10 @@ export async function redecodeHeaders(sql: Sql, subscriptionId: number): Promise
       id,
       ...getTextValues(decodeHeaderFields(rawSubject, rawFrom, charset)),
     ]),
+  );
+  await applyKillFileRules(
+    sql,
+    rows.map((row) => row.rootId),
   );
   // Subjects that were equal in one charset can differ in another.
   const rootIds = await queryValues<number>(

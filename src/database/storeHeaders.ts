@@ -3,6 +3,8 @@ import { updateArticleNumbers } from './articleNumbers';
 import type { Sql } from './Database';
 import { initializeFlags } from './headerFlags';
 import { getTextValues, TEXT_COLUMNS, type HeaderText } from './headerText';
+import { updateFilteredFlags } from './killFileMatching';
+import { hasKillFileRules } from './killFileRules';
 import { resolveThreadLinks } from './resolveThreadLinks';
 import { JSON_LIST, queryValues, runWithRows } from './statements';
 import {
@@ -108,7 +110,9 @@ export async function rebuildThreads(
   await insertUnresolvedReferences(sql, unresolvedReferences);
 
   const oldAndNewLinks = [...members, ...headers.map(getLink)];
-  await rewriteThreads(sql, [...changedRootIds, ...oldAndNewLinks.map((link) => link.rootId)]);
+  const rootIds = [...changedRootIds, ...oldAndNewLinks.map((link) => link.rootId)];
+  if (await hasKillFileRules(sql)) await updateFilteredFlags(sql, rootIds);
+  await rewriteThreads(sql, rootIds);
 }
 
 /** Inserts and threads `headers`. One that is already stored only has its number updated. */
