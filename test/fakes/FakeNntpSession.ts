@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import type { Credentials } from '../../src/nntp/NntpSession';
 import type { ByteString } from '../../src/primitives/byteString';
 import { getHeaderValue, type ArticleSpool, type SpoolGroup } from './ArticleSpool';
@@ -62,8 +63,18 @@ export class FakeNntpSession {
     const { spool, postedArticles } = this.server;
     if (spool.articles.has(getHeaderValue(rawText, 'Message-ID'))) return '441 435 Duplicate';
     postedArticles.push(rawText);
-    spool.addArticle(rawText);
+    const cancelledId = /^cancel (\S+)/.exec(getHeaderValue(rawText, 'Control'))?.[1];
+    if (cancelledId) this.cancelArticle(cancelledId, getHeaderValue(rawText, 'Cancel-Key'));
+    else spool.addArticle(rawText);
     return '240 Article received';
+  }
+
+  /** Like INN, silently ignores a cancel whose key does not open the article's Cancel-Lock. */
+  private cancelArticle(messageId: string, cancelKey: string): void {
+    const { spool } = this.server;
+    const lock = getHeaderValue(spool.articles.get(messageId)?.rawText ?? '', 'Cancel-Lock');
+    const keyHash = createHash('sha256').update(cancelKey.replace('sha256:', '')).digest('base64');
+    if (lock === `sha256:${keyHash}`) spool.removeArticle(messageId);
   }
 
   private authenticateClient(subcommand: string, value: ByteString): ByteString {

@@ -6,6 +6,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { DraftsCard } from '../drafts/DraftsCard';
 import { PendingScreen } from '../errors/PendingScreen';
 import { useRunAction } from '../errors/useRunAction';
 import { openServerForm } from '../shell/routes';
@@ -41,6 +42,7 @@ export function ServersScreen() {
             <ServerRow server={server} />
           </RowCardItem>
         )}
+        ListFooterComponent={DraftsCard}
         ListEmptyComponent={
           <EmptyState
             isLarge

@@ -1,4 +1,5 @@
 import type { Adapters } from '../../adapters/types';
+import { failInterruptedDrafts } from '../../database/drafts';
 import { createStore, type AppStore } from '../../store/createStore';
 import { createServices, type Services } from '../../sync/services';
 
@@ -10,5 +11,6 @@ export interface RunningApp {
 /** Does everything that must precede the first screen. */
 export async function startApp(adapters: Adapters): Promise<RunningApp> {
   const services = await createServices(adapters);
+  await failInterruptedDrafts(services.database);
   return { services, store: await createStore(services) };
 }

@@ -1,0 +1,31 @@
+import type { DraftContent } from '../database/drafts';
+import { getServer } from '../database/servers';
+import { listSubscriptions } from '../database/subscriptions';
+import type { OutgoingArticle } from '../mime/encodeArticle';
+import { deriveCancelLock } from './cancelLock';
+import { IMAGE_NAME } from './draftImage';
+import type { Services } from './services';
+
+/** Completes the draft with the poster, the image's bytes and a Cancel-Lock. */
+export async function createOutgoingArticle(
+  { adapters, database }: Services,
+  draft: DraftContent,
+  messageId: string,
+): Promise<OutgoingArticle> {
+  const { serverId } = draft;
+  const { posterName, posterEmail } = await getServer(database, serverId);
+  const subscriptions = await listSubscriptions(database, serverId);
+  const { cancelLock } = await deriveCancelLock(adapters, { serverId, messageId });
+  const bytes = draft.image && (await adapters.documentFiles.readFile(draft.image.path));
+  return {
+    ...draft,
+    posterName,
+    posterEmail,
+    messageId,
+    date: Date.now(),
+    body: draft.body.trimEnd(),
+    image: bytes ? { name: IMAGE_NAME, mimeType: 'image/jpeg', bytes } : undefined,
+    rawGroupNames: new Map(subscriptions.map(({ name, rawName }) => [name, rawName])),
+    extraHeaders: { 'Cancel-Lock': cancelLock },
+  };
+}
