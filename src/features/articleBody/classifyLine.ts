@@ -27,7 +27,8 @@ const CODE_SYNTAX = [
 
 /** Syntax that suggests code in a line without a WORD_SEQUENCE. */
 const PROBABLE_CODE_SYNTAX = [
-  /[\w)\]"'+-];$/,
+  /[=)\]*_+].*;$/,
+  /^(?:return|break|continue|end|goto|use|using|import|int|long|char|float|double|unsigned|struct)\b.*;$/,
   /\w\((?!s\)).*[),]:?$/,
   /^[\w$.*[\]-]+ ?(?:[:+-]?=|<-) ?\S/,
   /^<\/\w+>|^<\w+(?: \w+=|>.*<\/)/,

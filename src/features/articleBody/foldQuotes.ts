@@ -4,13 +4,13 @@ import { countWrappedLines } from './layoutBody';
 import { alignToCharacter } from './splitIntoChunks';
 
 /** `long` folds a long quote to its last lines; `all` folds every quote, with its attribution. */
-export type FoldScope = 'long' | 'all';
+type FoldScope = 'long' | 'all';
 
 const MAX_UNFOLDED_LINE_COUNT = 8;
 const TAIL_LINE_COUNT = 3;
 const TAIL_LENGTH = 160;
 
-function sumLineCounts(blocks: TextBlock[]): number {
+export function sumLineCounts(blocks: BodyBlock[]): number {
   return blocks.reduce((sum, { lineCount }) => sum + lineCount, 0);
 }
 

@@ -1,11 +1,12 @@
 import type { TextBlock } from './bodyBlock';
 import { expandTabs, getCommonIndent, parseLine, parseUnquotedLine } from './bodyLine';
 import { isAttribution } from './isAttribution';
+import { normalizeQuoteMarks } from './normalizeQuoteMarks';
 import { indentLines, reflowLines } from './reflowLines';
 import { splitIntoChunks } from './splitIntoChunks';
 import { splitIntoSections, type Section } from './splitIntoSections';
 
-export interface LayoutOptions {
+interface LayoutOptions {
   /** Shows fixed-width text as sent, quote marks included. */
   isOriginal?: boolean;
   isReflowEnabled?: boolean;
@@ -26,7 +27,7 @@ export function countWrappedLines(text: string): number {
 }
 
 function parseText(rawLines: string[]): LabelledSection[] {
-  const sections = splitIntoSections(rawLines.map(parseLine));
+  const sections = splitIntoSections(normalizeQuoteMarks(rawLines).map(parseLine));
   return sections.map((section, index) => {
     const precedesQuote = (sections[index + 1]?.quoteDepth ?? 0) > section.quoteDepth;
     return precedesQuote && isAttribution(section.lines)

@@ -2,7 +2,7 @@ import { countColumns, getCommonIndent, type BodyLine } from './bodyLine';
 import { LIST_MARKER } from './classifyLine';
 
 /** Hard wrapping happens between these columns. A break outside them is the author's. */
-const MIN_WRAP_WIDTH = 56;
+const MIN_WRAP_WIDTH = 52;
 const MAX_WRAP_WIDTH = 100;
 /** Before a capital letter a break is more often deliberate, so the line must be fuller. */
 const MIN_WRAP_WIDTH_BEFORE_CAPITAL = 64;
@@ -58,7 +58,8 @@ function isSoftBreak(
   const endsSentence = SENTENCE_END.test(line.text);
   if (!endsSentence && startsWithLowerCase(nextLine)) {
     // Text that was wrapped twice alternates full lines with lines of a word or two.
-    return !isFirstLine || widthWithNextWord > MIN_WRAP_WIDTH;
+    const isWrappedTwice = !isFirstLine && nextLine.width > MIN_WRAP_WIDTH;
+    return isWrappedTwice || widthWithNextWord > MIN_WRAP_WIDTH;
   }
   const minWidth =
     endsSentence || startsWithUpperCase(nextLine) ? MIN_WRAP_WIDTH_BEFORE_CAPITAL : MIN_WRAP_WIDTH;
