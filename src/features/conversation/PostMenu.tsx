@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { ArrowBendUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowBendUpLeft';
+import { ArticleIcon } from 'phosphor-react-native/src/icons/Article';
+import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
+import { StarIcon } from 'phosphor-react-native/src/icons/Star';
+import type { ArticleHeader } from '../../database/headers';
+import { SheetMenu } from '../../ui/SheetMenu';
+import { useRunAction } from '../errors/useRunAction';
+import { changeReadState, toggleFavourite } from '../headers/headerActions';
+import { getSenderLabel } from '../headers/headerLabels';
+import { getMessageHref, openCompose } from '../shell/routes';
+
+export function PostMenu({ header, onClose }: { header: ArticleHeader; onClose(): void }) {
+  const runAction = useRunAction();
+  const { id, isRead, isFavourite } = header;
+  return (
+    <SheetMenu
+      title={getSenderLabel(header)}
+      onClose={onClose}
+      items={[
+        {
+          label: 'Reply',
+          icon: ArrowBendUpLeftIcon,
+          onPress: () => openCompose({ parentHeaderId: id }),
+        },
+        {
+          label: isFavourite ? 'Remove favourite' : 'Add favourite',
+          icon: StarIcon,
+          onPress: () => runAction(toggleFavourite(header)),
+        },
+        {
+          label: isRead ? 'Mark unread' : 'Mark read',
+          icon: EnvelopeSimpleIcon,
+          onPress: () => runAction(changeReadState({ kind: 'header', id }, !isRead)),
+        },
+        {
+          label: 'Open message',
+          icon: ArticleIcon,
+          onPress: () => router.push(getMessageHref(id)),
+        },
+      ]}
+    />
+  );
+}

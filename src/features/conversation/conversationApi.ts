@@ -1,0 +1,14 @@
+import { listThreadsByRootId } from '../../database/threads';
+import { baseApi, createDatabaseQuery } from '../../store/baseApi';
+
+export const { useGetIsWatchedQuery } = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getIsWatched: build.query<boolean, number>({
+      queryFn: createDatabaseQuery(async (sql, rootId) => {
+        const [thread] = await listThreadsByRootId(sql, [rootId]);
+        return thread?.isWatched ?? false;
+      }),
+      providesTags: ['Count'],
+    }),
+  }),
+});

@@ -1,0 +1,72 @@
+import { useCallback, useEffect, useState } from 'react';
+import { listThreadHeaders, type ArticleHeader } from '../../database/headers';
+import { convertToFailure, type AppError, type Failure } from '../../primitives/AppError';
+import type { AppThunk } from '../../store/createStore';
+import { useAppDispatch } from '../../store/hooks';
+import { loadBodies } from '../headers/bodyActions';
+import { useIsOffline } from '../shell/useIsOffline';
+
+export type ThreadKey = Pick<ArticleHeader, 'serverId' | 'rootId'>;
+
+interface FetchResult {
+  /** Why the whole batch stopped. */
+  failure?: Failure;
+  /** Why the server refused single articles, by Message-ID. */
+  articleErrors?: Map<string, AppError>;
+}
+
+/** Returns the index of the first unread header, or 0 when all are read. */
+export function getInitialIndex(headers: ArticleHeader[]): number {
+  return Math.max(
+    0,
+    headers.findIndex(({ isRead }) => !isRead),
+  );
+}
+
+/** Fetches forwards from the first unread article, then backwards from it. */
+function loadThreadBodies(
+  { serverId, rootId }: ThreadKey,
+  signal: AbortSignal,
+): AppThunk<FetchResult> {
+  return async (dispatch, _getState, { database }) => {
+    try {
+      const headers = (await listThreadHeaders(database, rootId)).filter(
+        ({ isFiltered }) => !isFiltered,
+      );
+      const initialIndex = getInitialIndex(headers);
+      const messageIds = [
+        ...headers.slice(initialIndex),
+        ...headers.slice(0, initialIndex).reverse(),
+      ]
+        .filter(({ bodyState }) => bodyState === 'none' || bodyState === 'error')
+        .map(({ messageId }) => messageId);
+      return {
+        articleErrors: await dispatch(loadBodies(serverId, messageIds, { role: 'bulk', signal })),
+      };
+    } catch (error) {
+      return { failure: convertToFailure(error) };
+    }
+  };
+}
+
+/** Fetches a thread's bodies until unmount, and again when `postCount` or connectivity changes. */
+export function useThreadBodies({ serverId, rootId }: ThreadKey, postCount: number) {
+  const dispatch = useAppDispatch();
+  const isOffline = useIsOffline();
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [result, setResult] = useState<FetchResult>({});
+
+  useEffect(() => {
+    const controller = new AbortController();
+    void dispatch(loadThreadBodies({ serverId, rootId }, controller.signal)).then((fetchResult) => {
+      if (!controller.signal.aborted) setResult(fetchResult);
+    });
+    return () => {
+      controller.abort();
+      setResult({});
+    };
+  }, [dispatch, serverId, rootId, postCount, isOffline, attemptCount]);
+
+  const retryFetch = useCallback(() => setAttemptCount((count) => count + 1), []);
+  return { ...result, retryFetch };
+}
