@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '../primitives/normalizeSearchText';
 import type { Sql } from './Database';
 import { queryHeaders, type ArticleHeader } from './headers';
+import { getInboxCondition, type InboxListKind } from './inbox';
 import { FIRST_PAGE_CURSOR, PAGE_SIZE, type SqlCondition } from './paging';
 import { queryValues } from './statements';
 
@@ -10,6 +11,7 @@ export type SearchField = 'subject' | 'sender';
 export type HeaderScope =
   | { kind: 'favourites'; subscriptionId: number }
   | { kind: 'filtered'; subscriptionId: number }
+  | { kind: 'inbox'; listKind: InboxListKind }
   | {
       kind: 'search';
       subscriptionId: number;
@@ -22,7 +24,8 @@ const SEARCH_COLUMNS = { subject: 'search_subject', sender: 'search_sender' };
 const FILTER_CONDITIONS = {
   all: 'NOT is_filtered',
   unread: 'NOT is_filtered AND NOT is_read',
-  favourites: 'NOT is_filtered AND is_favourite',
+  // A star is an explicit choice, so it takes precedence over a kill file rule.
+  favourites: 'is_favourite',
   filtered: 'is_filtered',
 };
 
@@ -34,6 +37,8 @@ function getScopeCondition(scope: HeaderScope): SqlCondition {
         condition: `subscription_id = ? AND ${FILTER_CONDITIONS[scope.kind]}`,
         parameters: [scope.subscriptionId],
       };
+    case 'inbox':
+      return { condition: getInboxCondition(scope.listKind), parameters: [] };
     case 'search':
       return {
         condition: `subscription_id = ? AND ${FILTER_CONDITIONS[scope.filter]}

@@ -4,10 +4,13 @@ import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { TrayIcon } from 'phosphor-react-native/src/icons/Tray';
 import { View } from 'react-native';
+import { CountBadge } from '../../ui/CountBadge';
+import { formatCount } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { createStyles } from '../../ui/theme';
 import { radii } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useCountUnreadRepliesQuery } from '../inbox/inboxApi';
 
 export const TAB_BAR_HEIGHT = 60;
 const MIN_BOTTOM_MARGIN = 12;
@@ -21,6 +24,7 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  const { data: unreadReplyCount = 0 } = useCountUnreadRepliesQuery();
   return (
     <View style={[styles.container, { bottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }]}>
       <View role="tablist" style={styles.bar}>
@@ -28,12 +32,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const route = state.routes.find(({ name }) => name === routeName);
           if (!route) return null;
           const isSelected = route === state.routes[state.index];
+          const hasBadge = routeName === 'inbox' && unreadReplyCount > 0;
           return (
             <Touchable
               key={route.key}
               role="tab"
               aria-label={label}
               aria-selected={isSelected}
+              accessibilityHint={
+                hasBadge
+                  ? formatCount(unreadReplyCount, 'unread reply', 'unread replies')
+                  : undefined
+              }
               style={[styles.tab, isSelected && styles.selectedTab]}
               onPress={() => {
                 // On this event the selected tab's stack returns to its first screen.
@@ -47,6 +57,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 color={isSelected ? 'violet' : 'text'}
                 weight={isSelected ? 'fill' : 'regular'}
               />
+              {hasBadge && (
+                <View aria-hidden testID="inbox-badge" style={styles.badge}>
+                  <CountBadge count={unreadReplyCount} />
+                </View>
+              )}
             </Touchable>
           );
         })}
@@ -76,5 +91,6 @@ const useStyles = createStyles((colors) => ({
     boxShadow: '0 6px 16px rgba(0, 0, 0, 0.18)',
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  badge: { position: 'absolute', top: 2, left: '50%', marginLeft: 6 },
   selectedTab: { backgroundColor: colors.violetTint },
 }));

@@ -1,0 +1,41 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import type { ArticleHeader } from '../../database/headers';
+import { joinDetails } from '../../ui/format';
+import { describeHeader } from '../headers/headerLabels';
+import { HeaderMarks, NotDownloadedNote } from '../headers/HeaderMarks';
+import { getMessageHref } from '../shell/routes';
+import { ExcerptCard } from './ExcerptCard';
+import { useGetExcerptQuery } from './inboxApi';
+
+// Two blank lines, so that the card keeps its height when the excerpt arrives.
+const PLACEHOLDER_EXCERPT = '\u00A0\n\u00A0';
+
+export function openMessage(headerId: number): void {
+  router.push(getMessageHref(headerId));
+}
+
+interface ArticleCardProps {
+  header: ArticleHeader;
+  searchText?: string;
+}
+
+/** A cached article with the excerpt of its body, when that is stored. */
+export const ArticleCard = memo(function ArticleCard({ header, searchText }: ArticleCardProps) {
+  const { serverId, subscriptionId, messageId, bodyState } = header;
+  const { currentData: excerpt, isFetching } = useGetExcerptQuery(
+    bodyState === 'loaded' ? { serverId, subscriptionId, messageId, searchText } : skipToken,
+  );
+  return (
+    <ExcerptCard
+      article={header}
+      excerpt={excerpt ?? (isFetching ? PLACEHOLDER_EXCERPT : '')}
+      searchText={searchText}
+      label={joinDetails(describeHeader(header), header.groupName)}
+      marks={<HeaderMarks isOwn={header.isOwn} isFavourite={header.isFavourite} />}
+      note={<NotDownloadedNote bodyState={bodyState} />}
+      onPress={() => openMessage(header.id)}
+    />
+  );
+});

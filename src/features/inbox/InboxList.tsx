@@ -1,0 +1,52 @@
+import { useEffect, type ReactElement } from 'react';
+import type { InboxListKind } from '../../database/inbox';
+import { List } from '../../ui/List';
+import { SkeletonCards } from '../../ui/Skeleton';
+import { FailureState } from '../errors/FailureState';
+import { useRunAction } from '../errors/useRunAction';
+import { ArticleCard } from './ArticleCard';
+import { prefetchSentBodies } from './inboxActions';
+import { useListInboxHeadersInfiniteQuery, useListSentDraftsQuery } from './inboxApi';
+import { mergeInboxItems } from './mergeInboxItems';
+import { SentDraftCard } from './SentDraftCard';
+
+interface InboxListProps {
+  kind: InboxListKind;
+  emptyState: ReactElement;
+  onRefresh(): Promise<unknown>;
+}
+
+export function InboxList({ kind, emptyState, onRefresh }: InboxListProps) {
+  const runAction = useRunAction();
+  const headerQuery = useListInboxHeadersInfiniteQuery(kind);
+  const draftQuery = useListSentDraftsQuery(undefined, { skip: kind !== 'sent' });
+  const headers = headerQuery.data?.pages.flat() ?? [];
+  const items = mergeInboxItems(headers, draftQuery.data ?? [], headerQuery.hasNextPage);
+  const isLoading = headerQuery.isLoading || draftQuery.isLoading;
+  const newestHeaderId = headers[0]?.id;
+
+  useEffect(() => {
+    if (kind === 'sent' && newestHeaderId !== undefined) void runAction(prefetchSentBodies());
+  }, [runAction, kind, newestHeaderId]);
+
+  const { error, refetch } = draftQuery.error ? draftQuery : headerQuery;
+  if (error) return <FailureState failure={error} onRetry={() => refetch()} />;
+  return (
+    <List
+      testID="inbox-list"
+      data={isLoading ? [] : items}
+      keyExtractor={(item) => `${item.kind}-${item.value.id}`}
+      getItemType={(item) => item.kind}
+      onEndReached={headerQuery.fetchNextPage}
+      onRefresh={onRefresh}
+      ListEmptyComponent={isLoading ? <SkeletonCards label="Loading messages" /> : emptyState}
+      renderItem={({ item }) =>
+        item.kind === 'header' ? (
+          <ArticleCard header={item.value} />
+        ) : (
+          <SentDraftCard draft={item.value} />
+        )
+      }
+    />
+  );
+}
