@@ -5,6 +5,7 @@ import { astronomyGroup } from './groups/astronomy';
 import { cLanguageGroup } from './groups/cLanguage';
 import { folkloreGroup, risksGroup, testGroup } from './groups/computing';
 import { sourdoughGroup, woodworkingGroup } from './groups/crafts';
+import { formatsGroup } from './groups/formats';
 import { hikingGroup } from './groups/hiking';
 import { quietGroups } from './groups/quietGroups';
 
@@ -12,6 +13,7 @@ const DEMO_GROUPS: DemoGroup[] = [
   astronomyGroup,
   cLanguageGroup,
   folkloreGroup,
+  formatsGroup,
   hikingGroup,
   risksGroup,
   sourdoughGroup,

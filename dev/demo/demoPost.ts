@@ -11,6 +11,8 @@ export interface DemoPost extends Partial<
   /** How many of the parent's last lines the reply quotes, under an attribution. Default: 0. */
   quotedLineCount?: number;
   signature?: string;
+  /** Wraps the complete text in a MIME structure. Replies still quote the plain text. */
+  wrapText?(text: string): Pick<ArticleFields, 'headers' | 'body'>;
   replies?: DemoPost[];
 }
 
@@ -53,6 +55,7 @@ export function createDemoArticles(
   const text =
     (parent && post.quotedLineCount ? formatQuotation(parent, post.quotedLineCount) : '') +
     post.body;
+  const signedText = post.signature ? `${text}\n\n-- \n${post.signature}` : text;
   const article: DemoArticle = {
     id: post.id ?? defaultId,
     references: parent ? [...(parent.article.references ?? []), parent.article.id] : [],
@@ -64,7 +67,8 @@ export function createDemoArticles(
     date: Date.now() - post.minutesAgo * 60_000,
     headers: post.headers,
     encoding: post.encoding,
-    body: post.signature ? `${text}\n\n-- \n${post.signature}` : text,
+    body: signedText,
+    ...post.wrapText?.(signedText),
   };
   const replyParent = { article, senderName: post.from.replace(/ <.*/, ''), text };
   const replies = (post.replies ?? []).flatMap((reply, index) =>

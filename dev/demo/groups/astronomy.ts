@@ -1,11 +1,13 @@
 import type { DemoGroup, DemoPost } from '../demoPost';
+import { attachJupiterImage } from '../formats/attachJupiterImage';
 
 const coolingAdvice: DemoPost = {
   from: 'Chidi',
   minutesAgo: 87,
   quotedLineCount: 5,
   body: `Give it forty. Warm air in the tube smears the belts long before the
-optics do.`,
+optics do. This is mine from Thursday, same telescope:`,
+  wrapText: attachJupiterImage,
   signature: 'Chidi · 130/650 on a plywood mount',
   replies: [
     {
