@@ -1,12 +1,17 @@
 import { insertBody, type ArticleKey } from '../database/bodies';
 import type { Sql } from '../database/Database';
 import { findHeaderByMessageId } from '../database/headerLookups';
+import { decodeHeaderFields } from '../database/headerText';
 import { getServer } from '../database/servers';
-import { storeHeaders } from '../database/storeHeaders';
+import { storeHeaders, type NewHeader } from '../database/storeHeaders';
 import { getEffectiveCharset, getSubscription } from '../database/subscriptions';
 import { decodeArticle } from '../mime/decodeArticle';
+import { parseDate } from '../mime/parseDate';
+import { parseEntity } from '../mime/parseEntity';
+import { parseReferences } from '../mime/parseReferences';
 import { fetchArticles, type ArticleResult } from '../nntp/fetchArticles';
 import { AppError } from '../primitives/AppError';
+import { convertToByteString } from '../primitives/byteString';
 import type { Services } from './services';
 
 /** An article that was fetched by Message-ID alone, so no overview line describes it. */
@@ -29,30 +34,30 @@ export async function fetchUnlistedArticle(
   return { serverId, messageId, rawBytes: result.rawBytes, newsgroups };
 }
 
+function createHeader(article: UnlistedArticle, charset: string): NewHeader {
+  const { getHeader, body } = parseEntity(convertToByteString(article.rawBytes));
+  return {
+    ...decodeHeaderFields(getHeader('subject'), getHeader('from'), charset),
+    articleNumber: null,
+    messageId: article.messageId,
+    references: parseReferences(getHeader('references')),
+    date: Math.min(parseDate(getHeader('date')) ?? Infinity, Date.now()),
+    byteCount: article.rawBytes.length,
+    lineCount: body.split('\n').length - 1,
+    groupCount: Math.max(1, article.newsgroups.length),
+  };
+}
+
 /** Stores the article's header, without an article number, and its body. Returns the header id. */
 export async function storeUnlistedArticle(
   sql: Sql,
   subscriptionId: number,
   article: UnlistedArticle,
 ): Promise<number> {
-  const { messageId, rawBytes, newsgroups } = article;
   const charset = getEffectiveCharset(await getSubscription(sql, subscriptionId));
-  const decoded = decodeArticle(rawBytes, { defaultCharset: charset });
-  await storeHeaders(sql, subscriptionId, [
-    {
-      ...decoded,
-      rawSubject: null,
-      rawFrom: null,
-      articleNumber: null,
-      messageId,
-      date: Math.min(decoded.date ?? Infinity, Date.now()),
-      byteCount: rawBytes.length,
-      lineCount: 0,
-      groupCount: Math.max(1, newsgroups.length),
-    },
-  ]);
-  await insertBody(sql, article, rawBytes);
-  const header = await findHeaderByMessageId(sql, subscriptionId, messageId);
-  if (!header) throw new AppError('recordNotFound', `Header ${messageId} was not stored`);
+  await storeHeaders(sql, subscriptionId, [createHeader(article, charset)]);
+  await insertBody(sql, article, article.rawBytes);
+  const header = await findHeaderByMessageId(sql, subscriptionId, article.messageId);
+  if (!header) throw new AppError('recordNotFound', `Header ${article.messageId} was not stored`);
   return header.id;
 }

@@ -10,6 +10,8 @@ export function HtmlView({ html, onLinkPress }: HtmlViewProps) {
       javaScriptEnabled={false}
       setSupportMultipleWindows={false}
       allowsLinkPreview={false}
+      // The document already includes the system's text scale, which Android would apply again.
+      textZoom={100}
       // A URL outside the whitelist would open in the browser without reaching the handler.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => {

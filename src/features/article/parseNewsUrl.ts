@@ -1,4 +1,5 @@
 import { parseHostInput, type HostInput } from '../serverForm/parseHostInput';
+import { decodePercentEncoding } from './decodePercentEncoding';
 
 export type NewsTarget =
   | { kind: 'article'; messageId: string }
@@ -12,17 +13,9 @@ export interface NewsUrl {
 }
 
 const NEWS_URL = /^(news|snews|nntp):(?:\/\/([^/?#]*)\/?)?([^#]*)/i;
-// Both sides of the "@" are printable ASCII other than the angle brackets (RFC 5536, section 3.1.3).
+// Printable ASCII other than the angle brackets (RFC 5536, section 3.1.3).
 const MESSAGE_ID_CORE = /^<?([!-;=?-~]{3,248})>?$/;
 const GROUP_PATH = /^([^\0- \x7f/,]{1,400})(?:\/(\d{1,15})?)?$/;
-
-function decodePath(path: string): string | null {
-  try {
-    return decodeURIComponent(path);
-  } catch {
-    return null;
-  }
-}
 
 function parseTarget(path: string): NewsTarget | null {
   if (path.includes('@')) {
@@ -39,8 +32,7 @@ function parseTarget(path: string): NewsTarget | null {
 export function parseNewsUrl(url: string): NewsUrl | null {
   const [, scheme, authorityText, encodedPath = ''] = NEWS_URL.exec(url) ?? [];
   if (!scheme) return null;
-  // Newsreaders write a Message-ID that contains "%" without encoding it.
-  const target = parseTarget(decodePath(encodedPath) ?? encodedPath);
+  const target = parseTarget(decodePercentEncoding(encodedPath));
   if (!target) return null;
   if (!authorityText) return { authority: null, target };
   const authority = parseHostInput(`${scheme}://${authorityText}`);

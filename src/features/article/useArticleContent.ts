@@ -5,6 +5,7 @@ import { getAttachmentDirectory } from '../../sync/filePaths';
 import { readArticle, type ArticleLocator } from '../../sync/readArticle';
 import type { Services } from '../../sync/services';
 import { getBodyTag } from '../headers/bodyActions';
+import { exceedsHtmlLimits } from '../html/exceedsHtmlLimits';
 import { storeAttachments, type Attachment } from './attachments';
 
 /** A decoded article without bytes: each attachment refers to a file. */
@@ -16,8 +17,10 @@ export interface ArticleContent extends Omit<
   forcedCharset: string | null;
   /** The text part, or the text of the HTML when the article has no text part. */
   text: string;
-  /** Unsanitised. Null unless HTML is the article's only text. */
+  /** Unsanitised. Null unless HTML is the article's only text and can be rendered. */
   html: string | null;
+  /** True when `text` stands in for HTML that exceeds the rendering limits. */
+  isHtmlOversized: boolean;
   attachments: Attachment[];
 }
 
@@ -28,14 +31,17 @@ async function readArticleContent(
   const storedArticle = await readArticle(database, locator);
   if (!storedArticle) return null;
   const { body, article } = storedArticle;
-  const { textPart, htmlPart = null, attachments, ...headerFields } = article;
+  const { textPart, htmlPart, attachments, ...headerFields } = article;
+  const html = textPart === '' && htmlPart ? htmlPart : null;
+  const isHtmlOversized = html !== null && exceedsHtmlLimits(html);
   const directory = getAttachmentDirectory(locator.serverId, body.id);
   return {
     ...headerFields,
     bodyId: body.id,
     forcedCharset: body.forcedCharset,
     text: getPlainText(article),
-    html: textPart === '' ? htmlPart : null,
+    html: isHtmlOversized ? null : html,
+    isHtmlOversized,
     attachments: await storeAttachments(adapters.cacheFiles, directory, attachments),
   };
 }

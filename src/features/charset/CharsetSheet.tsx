@@ -24,6 +24,7 @@ export function CharsetSheet(props: CharsetSheetProps) {
           key={charset}
           title={label}
           subtitle={previews?.[charset]}
+          maxLineCount={previews && 1}
           isSelected={charset === selectedCharset}
           onPress={() => {
             onClose();

@@ -21,6 +21,11 @@ export const CHARSET_CHOICES = [
   { charset: 'windows-1256', label: 'Arabic (Windows-1256)' },
 ];
 
+// The longest name that RFC 2978 allows.
+const MAX_CHARSET_NAME_LENGTH = 40;
+
+/** `charset` can be any label that an article declares. */
 export function getCharsetLabel(charset: string): string {
-  return CHARSET_CHOICES.find((choice) => choice.charset === charset)?.label ?? charset;
+  const choice = CHARSET_CHOICES.find((candidate) => candidate.charset === charset.toLowerCase());
+  return choice?.label ?? charset.slice(0, MAX_CHARSET_NAME_LENGTH);
 }

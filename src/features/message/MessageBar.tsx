@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ArticleHeader } from '../../database/headers';
 import { Icon } from '../../ui/Icon';
 import type { IconButtonProps } from '../../ui/IconButton';
+import { CONTROL_MAX_SCALE, Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { MIN_TOUCH_SIZE, radii } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
@@ -56,66 +57,72 @@ export function MessageBar({
   const runAction = useRunAction();
   const markRead = useMarkRead();
   const { data: server } = useGetServerQuery(header.serverId);
+  const isPostingForbidden = server?.isPostingAllowed === false;
   return (
-    <View role="toolbar" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 10) }]}>
-      <BarButton
-        label="Previous thread"
-        icon={CaretDoubleLeftIcon}
-        isDisabled={!previous.hasThread}
-        onPress={() => showAdjacentThread('previous')}
-      />
-      <BarButton
-        label="Previous message"
-        icon={CaretLeftIcon}
-        isDisabled={!previous.hasMessage}
-        onPress={() => showAdjacentMessage('previous')}
-      />
-      <BarButton
-        label="Next message"
-        icon={CaretRightIcon}
-        isDisabled={!next.hasMessage}
-        onPress={() => showAdjacentMessage('next')}
-      />
-      <BarButton
-        label="Next thread"
-        icon={CaretDoubleRightIcon}
-        isDisabled={!next.hasThread}
-        onPress={() => showAdjacentThread('next')}
-      />
-      <BarButton
-        label="Mark thread read"
-        icon={ChecksIcon}
-        onPress={() => markRead({ kind: 'thread', id: header.rootId })}
-      />
-      <BarButton
-        label={header.isFavourite ? 'Remove favourite' : 'Add favourite'}
-        icon={StarIcon}
-        color={header.isFavourite ? 'star' : 'text'}
-        weight={header.isFavourite ? 'fill' : 'regular'}
-        onPress={() => runAction(toggleFavourite(header))}
-      />
-      <BarButton
-        label="Reply"
-        icon={ArrowBendUpLeftIcon}
-        isDisabled={server?.isPostingAllowed === false}
-        onPress={() => openCompose({ parentHeaderId: header.id })}
-      />
-      <BarButton
-        label="Next unread"
-        icon={SkipForwardIcon}
-        variant="primary"
-        color="onAccent"
-        weight="fill"
-        onPress={showNextUnread}
-      />
+    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 10) }]}>
+      {isPostingForbidden && (
+        <Text variant="metadata" color="muted" maxScale={CONTROL_MAX_SCALE} style={styles.notice}>
+          Server does not allow posting
+        </Text>
+      )}
+      <View role="toolbar" style={styles.buttons}>
+        <BarButton
+          label="Previous thread"
+          icon={CaretDoubleLeftIcon}
+          isDisabled={!previous.hasThread}
+          onPress={() => showAdjacentThread('previous')}
+        />
+        <BarButton
+          label="Previous message"
+          icon={CaretLeftIcon}
+          isDisabled={!previous.hasMessage}
+          onPress={() => showAdjacentMessage('previous')}
+        />
+        <BarButton
+          label="Next message"
+          icon={CaretRightIcon}
+          isDisabled={!next.hasMessage}
+          onPress={() => showAdjacentMessage('next')}
+        />
+        <BarButton
+          label="Next thread"
+          icon={CaretDoubleRightIcon}
+          isDisabled={!next.hasThread}
+          onPress={() => showAdjacentThread('next')}
+        />
+        <BarButton
+          label="Mark thread read"
+          icon={ChecksIcon}
+          onPress={() => markRead({ kind: 'thread', id: header.rootId })}
+        />
+        <BarButton
+          label={header.isFavourite ? 'Remove favourite' : 'Add favourite'}
+          icon={StarIcon}
+          color={header.isFavourite ? 'star' : 'text'}
+          weight={header.isFavourite ? 'fill' : 'regular'}
+          onPress={() => runAction(toggleFavourite(header))}
+        />
+        <BarButton
+          label="Reply"
+          icon={ArrowBendUpLeftIcon}
+          isDisabled={isPostingForbidden}
+          onPress={() => openCompose({ parentHeaderId: header.id })}
+        />
+        <BarButton
+          label="Next unread"
+          icon={SkipForwardIcon}
+          variant="primary"
+          color="onAccent"
+          weight="fill"
+          onPress={showNextUnread}
+        />
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   bar: {
-    flexDirection: 'row',
-    justifyContent: 'center',
     marginHorizontal: -1,
     paddingTop: 10,
     borderTopLeftRadius: radii.sheet,
@@ -125,6 +132,8 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  notice: { marginBottom: 4, textAlign: 'center' },
+  buttons: { flexDirection: 'row', justifyContent: 'center' },
   button: {
     flex: 1,
     maxWidth: 47,

@@ -1,67 +1,35 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import type { ArticleHeader } from '../../database/headers';
-import { formatNumber } from '../../ui/format';
 import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
-import { SkeletonLines } from '../../ui/Skeleton';
-import { Text } from '../../ui/Text';
-import { GUTTER } from '../../ui/tokens';
-import { FailureState } from '../errors/FailureState';
 import { PendingScreen } from '../errors/PendingScreen';
 import { useGetHeaderQuery, useListThreadHeadersQuery } from '../headers/headersApi';
 import { listViewSchema } from '../threads/listView';
-import { HeaderCard } from './HeaderCard';
-import { useGetArticleTextQuery, useGetReadingOrderQuery } from './messageApi';
+import { useGetReadingOrderQuery } from './messageApi';
 import { MessageBar } from './MessageBar';
-import type { ReadingPosition } from './readingOrder';
-import { useMessageNavigation } from './useMessageNavigation';
-import { useOpenArticle } from './useOpenArticle';
+import { MessagePage } from './MessagePage';
+import type { Direction, ReadingPosition } from './readingOrder';
+import { useMessageNavigation, type ShowHeader } from './useMessageNavigation';
+import { usePrefetchNext } from './usePrefetchNext';
 
-function MessageBody({ header }: { header: ArticleHeader }) {
-  const { serverId, subscriptionId, messageId } = header;
-  const { failure, retryOpening } = useOpenArticle(header.id);
-  const { currentData: text, error = failure } = useGetArticleTextQuery({
-    serverId,
-    subscriptionId,
-    messageId,
-  });
-  if (error) return <FailureState failure={error} serverId={serverId} onRetry={retryOpening} />;
-  if (typeof text !== 'string') return <SkeletonLines label="Loading message" lineCount={8} />;
-  return (
-    <Text variant="body" selectable>
-      {text}
-    </Text>
-  );
-}
-
-function describeThreadPosition({ header, threadHeaders }: ReadingPosition): string {
-  const headers = threadHeaders.filter(({ id, isFiltered }) => !isFiltered || id === header.id);
-  const index = Math.max(
-    0,
-    headers.findIndex(({ id }) => id === header.id),
-  );
-  return `${formatNumber(index + 1)} of ${formatNumber(headers.length)} in thread`;
-}
-
-function Message({
-  position,
-  showHeader,
-}: {
+interface MessageProps {
   position: ReadingPosition;
-  showHeader(headerId: number): void;
-}) {
+  direction: Direction | null;
+  showHeader: ShowHeader;
+}
+
+function Message({ position, direction, showHeader }: MessageProps) {
   const { header } = position;
   const navigation = useMessageNavigation(position, showHeader);
+  usePrefetchNext(position);
   return (
     <Screen>
-      <ScreenHeader title={header.groupName} subtitle={describeThreadPosition(position)} />
-      <ScrollView key={header.id} contentContainerStyle={styles.content}>
-        <HeaderCard header={header} onSwipe={navigation.showAdjacentMessage} />
-        <MessageBody header={header} />
-      </ScrollView>
+      <MessagePage
+        key={header.id}
+        position={position}
+        navigation={navigation}
+        direction={direction}
+      />
       <MessageBar header={header} navigation={navigation} />
     </Screen>
   );
@@ -70,24 +38,21 @@ function Message({
 export function MessageScreen() {
   const params = useLocalSearchParams<{ headerId: string }>();
   const initialHeaderId = Number(params.headerId);
-  const [headerId, setHeaderId] = useState(initialHeaderId);
+  const [lastMove, setLastMove] = useState<{ headerId: number; direction: Direction }>();
   // The order is read before Message mounts and marks the first article read.
   const order = useGetReadingOrderQuery({
     headerId: initialHeaderId,
     view: listViewSchema.parse(params),
   });
-  const header = useGetHeaderQuery(headerId);
+  const header = useGetHeaderQuery(lastMove?.headerId ?? initialHeaderId);
   const thread = useListThreadHeadersQuery(header.data?.rootId ?? skipToken);
   const error = order.error ?? header.error ?? thread.error;
   if (error || !order.data || !header.data || !thread.data) return <PendingScreen error={error} />;
   return (
     <Message
       position={{ order: order.data, header: header.data, threadHeaders: thread.data }}
-      showHeader={setHeaderId}
+      direction={lastMove?.direction ?? null}
+      showHeader={(headerId, direction) => setLastMove({ headerId, direction })}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: GUTTER, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
-});

@@ -1,7 +1,8 @@
 import { baseApi, createDatabaseQuery } from '../../store/baseApi';
-import { readArticle, type ArticleLocator } from '../../sync/readArticle';
 import { getBodyTag } from '../headers/bodyActions';
 import type { ListView } from '../threads/listView';
+import { findParent, type Parent } from './findParent';
+import { readArticleSource, type SourceRequest } from './readArticleSource';
 import { getReadingOrder, type ReadingOrder } from './readingOrder';
 
 const messageApi = baseApi.injectEndpoints({
@@ -10,13 +11,15 @@ const messageApi = baseApi.injectEndpoints({
     getReadingOrder: build.query<ReadingOrder, { headerId: number; view: ListView }>({
       queryFn: createDatabaseQuery(getReadingOrder),
     }),
-    getArticleText: build.query<string | null, ArticleLocator>({
-      queryFn: createDatabaseQuery(
-        async (sql, locator) => (await readArticle(sql, locator))?.article.textPart ?? null,
-      ),
+    getParent: build.query<Parent | null, number>({
+      queryFn: createDatabaseQuery(findParent),
+      providesTags: ['Header'],
+    }),
+    getArticleSource: build.query<string | null, SourceRequest>({
+      queryFn: createDatabaseQuery(readArticleSource),
       providesTags: (_result, _error, { messageId }) => [getBodyTag(messageId)],
     }),
   }),
 });
 
-export const { useGetReadingOrderQuery, useGetArticleTextQuery } = messageApi;
+export const { useGetReadingOrderQuery, useGetParentQuery, useGetArticleSourceQuery } = messageApi;

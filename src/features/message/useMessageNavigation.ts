@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import type { Sql } from '../../database/Database';
 import { showToast } from '../../ui/Toast';
 import { useRunAction } from '../errors/useRunAction';
 import { getMessageHref } from '../shell/routes';
+import type { Parent } from './findParent';
+import { loadParent } from './messageActions';
 import {
   findAdjacentMessageId,
   findAdjacentThreadStartId,
@@ -13,11 +16,15 @@ import {
   type ReadingPosition,
 } from './readingOrder';
 
-export function useMessageNavigation(
-  position: ReadingPosition,
-  showHeader: (headerId: number) => void,
-) {
+/** `direction` is the side from which the message slides in. */
+export type ShowHeader = (headerId: number, direction: Direction) => void;
+
+export function useMessageNavigation(position: ReadingPosition, showHeader: ShowHeader) {
   const runAction = useRunAction();
+  const shownHeaderIdRef = useRef(position.header.id);
+  useEffect(() => {
+    shownHeaderIdRef.current = position.header.id;
+  });
 
   function readDatabase<Result>(read: (sql: Sql) => Promise<Result>) {
     return runAction((_dispatch, _getState, { database }) => read(database));
@@ -25,7 +32,7 @@ export function useMessageNavigation(
 
   async function showAdjacentMessage(direction: Direction) {
     const headerId = await readDatabase((sql) => findAdjacentMessageId(sql, position, direction));
-    if (headerId !== undefined) return showHeader(headerId);
+    if (headerId !== undefined) return showHeader(headerId, direction);
     showToast({
       kind: 'info',
       title: `This is the ${direction === 'next' ? 'last' : 'first'} message`,
@@ -36,7 +43,7 @@ export function useMessageNavigation(
     const headerId = await readDatabase((sql) =>
       findAdjacentThreadStartId(sql, position, direction),
     );
-    if (headerId !== undefined) return showHeader(headerId);
+    if (headerId !== undefined) return showHeader(headerId, direction);
     showToast({
       kind: 'info',
       title: `This is the ${direction === 'next' ? 'last' : 'first'} thread`,
@@ -45,7 +52,7 @@ export function useMessageNavigation(
 
   async function showNextUnread() {
     const headerId = await readDatabase((sql) => findNextUnreadId(sql, position));
-    if (headerId !== undefined) return showHeader(headerId);
+    if (headerId !== undefined) return showHeader(headerId, 'next');
     const header = await readDatabase((sql) => findUnreadBeyondOrder(sql, position.header));
     if (!header) return showToast({ title: 'No more unread messages' });
     if (header.subscriptionId !== position.header.subscriptionId) {
@@ -54,12 +61,20 @@ export function useMessageNavigation(
     router.replace(getMessageHref(header.id, { filter: 'unread' }));
   }
 
+  async function showParent(parent: Parent) {
+    const headerId = await runAction(loadParent(position.header, parent));
+    // The reader may have moved on while the parent was being fetched.
+    const isStillShown = shownHeaderIdRef.current === position.header.id;
+    if (headerId !== undefined && isStillShown) showHeader(headerId, 'previous');
+  }
+
   return {
     previous: getAvailableMoves(position, 'previous'),
     next: getAvailableMoves(position, 'next'),
     showAdjacentMessage,
     showAdjacentThread,
     showNextUnread,
+    showParent,
   };
 }
 

@@ -1,0 +1,40 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { PAGING_TIMING } from '../../ui/useSwipeGesture';
+import type { Direction } from './readingOrder';
+
+const START_OFFSETS = { next: 96, previous: -96 };
+
+interface PageTransitionProps {
+  /** Read when the page mounts. Null shows the page without motion. */
+  direction: Direction | null;
+  children: ReactNode;
+}
+
+export function PageTransition({ direction, children }: PageTransitionProps) {
+  const [startOffset] = useState(direction ? START_OFFSETS[direction] : 0);
+  const progress = useSharedValue(direction ? 0 : 1);
+  useEffect(() => {
+    progress.set(withTiming(1, { ...PAGING_TIMING, reduceMotion: ReduceMotion.System }));
+  }, [progress]);
+  const slideStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateX: startOffset * (1 - progress.get()) }],
+  }));
+  return (
+    <View style={styles.viewport}>
+      <Animated.View style={[styles.page, slideStyle]}>{children}</Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+  page: { flex: 1 },
+});
