@@ -84,8 +84,11 @@ export function setWatched(sql: Sql, rootId: number, isWatched: boolean): Promis
   return setFlag(sql, 'is_watched', isWatched, { condition, parameters: [rootId] });
 }
 
+const WAS_POSTED_FROM_APP =
+  'EXISTS (SELECT 1 FROM drafts WHERE drafts.message_id = headers.message_id)';
+
 const IS_OWN_HEADER = `(
-  EXISTS (SELECT 1 FROM drafts WHERE drafts.message_id = headers.message_id)
+  ${WAS_POSTED_FROM_APP}
   OR EXISTS (SELECT 1 FROM subscriptions JOIN servers ON servers.id = server_id
              WHERE subscriptions.id = subscription_id
                AND poster_email != '' AND from_address = poster_email))`;
@@ -96,6 +99,7 @@ const WAS_READ_BEFORE = `(
                        AND low <= article_number ORDER BY low DESC LIMIT 1)
   OR EXISTS (SELECT 1 FROM headers AS copy WHERE copy.message_id = headers.message_id
                AND copy.id != headers.id AND copy.is_read)
+  OR (is_own AND ${WAS_POSTED_FROM_APP})
   OR EXISTS (SELECT 1 FROM removed_articles AS removed
              WHERE removed.message_id = headers.message_id))`;
 

@@ -43,6 +43,7 @@ const HeaderRow = memo(function HeaderRow({ header, onOpen, ...search }: HeaderR
 export function FlatHeaderList({
   scope,
   emptyState,
+  listHeader,
   footer,
   onOpen,
   onRefresh,
@@ -64,6 +65,7 @@ export function FlatHeaderList({
       keyExtractor={({ id }) => String(id)}
       onEndReached={fetchNextPage}
       onRefresh={onRefresh}
+      ListHeaderComponent={listHeader}
       ListEmptyComponent={isComplete ? emptyState : null}
       ListFooterComponent={isComplete ? footer : null}
       renderItem={({ item: header }) => (

@@ -1,9 +1,12 @@
+import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
+import { SpeakerSlashIcon } from 'phosphor-react-native/src/icons/SpeakerSlash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SearchField } from '../../database/headerLists';
 import type { ArticleHeader } from '../../database/headers';
 import { formatListDate } from '../../ui/format';
 import { HighlightedText } from '../../ui/HighlightedText';
+import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { GUTTER } from '../../ui/tokens';
 import { getSenderLabel, getSubjectLabel } from '../headers/headerLabels';
@@ -14,6 +17,9 @@ interface HeaderSummaryProps {
   header: ArticleHeader;
   isUnread: boolean;
   isFavourite: boolean;
+  isWatched?: boolean;
+  /** For a list that spans several groups. */
+  showsGroupName?: boolean;
   searchField?: SearchField;
   searchText?: string;
   /** Follows the subject. */
@@ -27,6 +33,11 @@ export function HeaderSummary(props: HeaderSummaryProps) {
   const { header, isUnread, isFavourite, searchField, searchText, badge, children } = props;
   return (
     <View style={styles.summary}>
+      {props.showsGroupName && (
+        <Text variant="badge" font="semibold" color="violet" numberOfLines={1}>
+          {header.groupName}
+        </Text>
+      )}
       <View style={styles.subjectLine}>
         <HighlightedText
           text={getSubjectLabel(header)}
@@ -55,6 +66,10 @@ export function HeaderSummary(props: HeaderSummaryProps) {
           </Text>
         </View>
         <HeaderMarks isOwn={header.isOwn} isFavourite={isFavourite} />
+        {props.isWatched && <Icon icon={EyeIcon} size={15} color="violet" weight="fill" />}
+        {header.isFiltered && (
+          <Icon icon={SpeakerSlashIcon} size={14} color="muted" weight="fill" />
+        )}
         {children}
       </View>
     </View>

@@ -12,23 +12,29 @@ import { describeHeader, getSenderLabel, getSubjectLabel } from '../headers/head
 import { HeaderMarks, NotDownloadedNote, UnreadDot } from '../headers/HeaderMarks';
 import { SenderAvatar } from '../headers/SenderAvatar';
 import { IndentGuides, MAX_INDENT_LEVEL } from './IndentGuides';
+import { useReplyActions } from './rowActions';
 
 interface ReplyRowProps {
   header: ArticleHeader;
   hasNewSubject: boolean;
+  hasFilteredParent: boolean;
   isLast: boolean;
   onOpen(headerId: number): void;
+  onOpenMenu(headerId: number): void;
   onToggle(rootId: number): void;
 }
 
 export const ReplyRow = memo(function ReplyRow({
   header,
   hasNewSubject,
+  hasFilteredParent,
   isLast,
   onOpen,
+  onOpenMenu,
   onToggle,
 }: ReplyRowProps) {
   const { id, depth, isRead } = header;
+  const menuActions = useReplyActions(header);
   const collapseThread = () => onToggle(header.rootId);
   return (
     <Card hasTopEdge={false} hasBottomEdge={isLast} style={isLast && styles.lastCard}>
@@ -36,8 +42,9 @@ export const ReplyRow = memo(function ReplyRow({
       <SwipeRow testId={`swipe-row-${id}`} icon={CaretUpIcon} onSwipe={collapseThread}>
         <RowButton
           label={joinDetails(describeHeader(header), `level ${depth}`)}
-          actions={[{ label: 'Collapse thread', onPress: collapseThread }]}
+          actions={[{ label: 'Collapse thread', onPress: collapseThread }, ...menuActions]}
           onPress={() => onOpen(id)}
+          onLongPress={() => onOpenMenu(id)}
           style={styles.row}
         >
           <IndentGuides depth={depth} />
@@ -64,6 +71,11 @@ export const ReplyRow = memo(function ReplyRow({
             {hasNewSubject && (
               <Text variant="metadata" color={isRead ? 'muted' : 'text'} numberOfLines={2}>
                 {getSubjectLabel(header)}
+              </Text>
+            )}
+            {hasFilteredParent && (
+              <Text variant="badge" font="regular" color="muted">
+                Reply to a muted message
               </Text>
             )}
             <NotDownloadedNote bodyState={header.bodyState} />

@@ -70,11 +70,13 @@ export function ThreadListEmptyState({
       </EmptyState>
     );
   }
+  const reason =
+    subscription.filteredCount > 0 ? 'Everything here is muted' : 'This group is quiet';
   return (
     <EmptyState
       icon={ChatsIcon}
       title="No messages"
-      message="This group is quiet. Pull down to check for new posts."
+      message={`${reason}. Pull down to check for new posts.`}
     />
   );
 }

@@ -22,6 +22,7 @@ import { RefreshButton } from '../refresh/RefreshButton';
 import { useRefresh } from '../refresh/useRefresh';
 import { useGetServerQuery } from '../servers/serversApi';
 import { getMessageHref, openCompose } from '../shell/routes';
+import { FilteredCountRow } from './FilteredCountRow';
 import { FlatHeaderList } from './FlatHeaderList';
 import { getListScope } from './listView';
 import { ThreadedList } from './ThreadedList';
@@ -43,6 +44,8 @@ function ThreadList({ server, subscription }: { server: Server; subscription: Su
     ) : (
       <ThreadListEmptyState subscription={subscription} view={view} />
     ),
+    listHeader:
+      view.filter === 'favourites' ? undefined : <FilteredCountRow subscription={subscription} />,
     footer: <ThreadListFooter subscription={subscription} />,
     onOpen: useCallback((headerId: number) => router.push(getMessageHref(headerId, view)), [view]),
     onRefresh: refresh.requestRefresh,

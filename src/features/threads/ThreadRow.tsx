@@ -13,21 +13,27 @@ import { SwipeRow } from '../../ui/SwipeRow';
 import { CARD_GAP } from '../../ui/tokens';
 import { describeHeader } from '../headers/headerLabels';
 import { HeaderSummary } from './HeaderSummary';
+import { useThreadActions } from './rowActions';
 
 interface ThreadRowProps {
   thread: Thread;
   isExpanded: boolean;
+  showsGroupName: boolean;
   onOpen(headerId: number): void;
+  onOpenMenu(headerId: number): void;
   onToggle(rootId: number): void;
 }
 
 export const ThreadRow = memo(function ThreadRow({
   thread,
   isExpanded,
+  showsGroupName,
   onOpen,
+  onOpenMenu,
   onToggle,
 }: ThreadRowProps) {
   const { header, rootId, replyCount, unreadCount } = thread;
+  const menuActions = useThreadActions(thread);
   const hasReplies = replyCount > 0;
   const toggleIcon = isExpanded ? CaretUpIcon : CaretDownIcon;
   const toggleAction = {
@@ -46,14 +52,19 @@ export const ThreadRow = memo(function ThreadRow({
           label={joinDetails(
             describeHeader(header),
             hasReplies && unreadCount > 0 && `${unreadCount} new in thread`,
+            thread.isWatched && 'watched',
+            showsGroupName && header.groupName,
           )}
-          actions={hasReplies ? [toggleAction] : []}
+          actions={hasReplies ? [toggleAction, ...menuActions] : menuActions}
           onPress={() => onOpen(header.id)}
+          onLongPress={() => onOpenMenu(header.id)}
         >
           <HeaderSummary
             header={header}
             isUnread={unreadCount > 0}
             isFavourite={thread.hasFavourite}
+            isWatched={thread.isWatched}
+            showsGroupName={showsGroupName}
             badge={<CountBadge count={unreadCount} />}
           >
             {hasReplies && <View style={styles.toggleSpace} />}

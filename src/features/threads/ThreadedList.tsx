@@ -1,16 +1,19 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import type { ThreadScope } from '../../database/threads';
 import { List } from '../../ui/List';
 import { FailureState } from '../errors/FailureState';
 import { useListThreadsInfiniteQuery } from '../headers/headersApi';
 import { createThreadItems } from './createThreadItems';
 import { ReplyRow } from './ReplyRow';
+import { ReplyMenu, ThreadMenu } from './RowMenus';
 import { ThreadRow } from './ThreadRow';
 import { useExpandedThreads } from './useExpandedThreads';
 
 export interface ArticleListProps<Scope> {
   scope: Scope;
   emptyState: ReactElement;
+  /** Shown before the first row. */
+  listHeader?: ReactElement;
   /** Shown after the last page. */
   footer?: ReactElement;
   /** Must keep its identity between renders, or every row re-renders. */
@@ -21,6 +24,7 @@ export interface ArticleListProps<Scope> {
 export function ThreadedList({
   scope,
   emptyState,
+  listHeader,
   footer,
   onOpen,
   onRefresh,
@@ -37,6 +41,9 @@ export function ThreadedList({
     [data, headersByRootId, scope.kind],
   );
   const isComplete = currentData !== undefined && !hasNextPage;
+  const [menuHeaderId, setMenuHeaderId] = useState<number | null>(null);
+  const menuItem = items.find(({ header }) => header.id === menuHeaderId);
+  const closeMenu = () => setMenuHeaderId(null);
 
   // FlashList reports no end for an empty list, as when every loaded thread has been read.
   useEffect(() => {
@@ -45,34 +52,43 @@ export function ThreadedList({
 
   if (error) return <FailureState failure={error} />;
   return (
-    <List
-      testID="thread-list"
-      scrollResetKey={scope.kind}
-      data={items}
-      keyExtractor={({ header }) => String(header.id)}
-      getItemType={({ kind }) => kind}
-      onEndReached={fetchNextPage}
-      onRefresh={onRefresh}
-      ListEmptyComponent={isComplete ? emptyState : null}
-      ListFooterComponent={isComplete ? footer : null}
-      renderItem={({ item }) =>
-        item.kind === 'thread' ? (
-          <ThreadRow
-            thread={item.thread}
-            isExpanded={item.isExpanded}
-            onOpen={onOpen}
-            onToggle={toggleThread}
-          />
-        ) : (
-          <ReplyRow
-            header={item.header}
-            hasNewSubject={item.hasNewSubject}
-            isLast={item.isLast}
-            onOpen={onOpen}
-            onToggle={toggleThread}
-          />
-        )
-      }
-    />
+    <>
+      <List
+        testID="thread-list"
+        scrollResetKey={scope.kind}
+        data={items}
+        keyExtractor={({ header }) => String(header.id)}
+        getItemType={({ kind }) => kind}
+        onEndReached={fetchNextPage}
+        onRefresh={onRefresh}
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={isComplete ? emptyState : null}
+        ListFooterComponent={isComplete ? footer : null}
+        renderItem={({ item }) =>
+          item.kind === 'thread' ? (
+            <ThreadRow
+              thread={item.thread}
+              isExpanded={item.isExpanded}
+              showsGroupName={scope.kind === 'watched'}
+              onOpen={onOpen}
+              onOpenMenu={setMenuHeaderId}
+              onToggle={toggleThread}
+            />
+          ) : (
+            <ReplyRow
+              header={item.header}
+              hasNewSubject={item.hasNewSubject}
+              hasFilteredParent={item.hasFilteredParent}
+              isLast={item.isLast}
+              onOpen={onOpen}
+              onOpenMenu={setMenuHeaderId}
+              onToggle={toggleThread}
+            />
+          )
+        }
+      />
+      {menuItem?.kind === 'thread' && <ThreadMenu thread={menuItem.thread} onClose={closeMenu} />}
+      {menuItem?.kind === 'reply' && <ReplyMenu header={menuItem.header} onClose={closeMenu} />}
+    </>
   );
 }

@@ -1,0 +1,1 @@
+export { KillFileRuleFormScreen as default } from '../src/features/killFile/KillFileRuleFormScreen';

@@ -1,0 +1,1 @@
+export { KillFileRulesScreen as default } from '../src/features/killFile/KillFileRulesScreen';

@@ -1,0 +1,1 @@
+export { FilteredHeadersScreen as default } from '../../src/features/threads/FilteredHeadersScreen';

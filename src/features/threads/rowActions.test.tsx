@@ -1,0 +1,111 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  flushUpdates,
+  pressButton,
+  pressControl,
+  renderThreadList,
+} from '../../../test/support/renderApp';
+import { createGroupContext } from '../../../test/support/testContext';
+import { setFavourite } from '../../database/headerFlags';
+
+const ARTICLES = [
+  { id: 'a' },
+  { id: 'b', references: ['a'], from: 'Bo <bo@example.org>' },
+  { id: 'c', references: ['a', 'b'], from: 'Chidi <chidi@example.org>' },
+];
+const THREAD_ROW = /^Subject a/;
+
+async function runRowAction(rowName: RegExp, actionName: string) {
+  fireEvent(screen.getByRole('button', { name: rowName }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+  await flushUpdates();
+}
+
+test('a long press opens a menu from which the thread can be watched', async () => {
+  await renderThreadList(await createGroupContext(ARTICLES));
+
+  fireEvent(screen.getByRole('button', { name: THREAD_ROW }), 'longPress');
+  await flushUpdates();
+  await pressButton('Watch');
+
+  expect(screen.getByRole('button', { name: /watched$/ })).toBeOnTheScreen();
+});
+
+test('Mark read marks the whole thread', async () => {
+  await renderThreadList(await createGroupContext(ARTICLES));
+
+  await runRowAction(THREAD_ROW, 'Mark read');
+
+  expect(screen.getByText(/^All read/)).toBeOnTheScreen();
+});
+
+test('a read thread offers Mark unread', async () => {
+  await renderThreadList(await createGroupContext(ARTICLES));
+  await runRowAction(THREAD_ROW, 'Mark read');
+
+  await runRowAction(THREAD_ROW, 'Mark unread');
+
+  expect(screen.getByText(/^3 unread/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Mute thread', '3 muted messages'],
+  ['Mute sender', '1 muted message'],
+  ['Mute subject', '3 muted messages'],
+])('after %s the list says "%s"', async (actionName, expectedText) => {
+  await renderThreadList(await createGroupContext(ARTICLES));
+
+  await runRowAction(THREAD_ROW, actionName);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a group whose headers are all filtered says so', async () => {
+  await renderThreadList(await createGroupContext(ARTICLES));
+
+  await runRowAction(THREAD_ROW, 'Mute thread');
+
+  expect(screen.getByText(/^Everything here is muted/)).toBeOnTheScreen();
+});
+
+test('Undo restores a filtered thread', async () => {
+  await renderThreadList(await createGroupContext(ARTICLES));
+  await runRowAction(THREAD_ROW, 'Mute thread');
+
+  await pressButton('Undo');
+
+  expect(screen.getByRole('button', { name: THREAD_ROW })).toBeOnTheScreen();
+});
+
+test('Mute sender on a reply hides it and keeps the reply to it', async () => {
+  await renderThreadList(await createGroupContext(ARTICLES));
+  await pressButton(/^Expand thread/);
+
+  await runRowAction(/· Bo ·/, 'Mute sender');
+
+  expect(screen.queryByText('Bo')).not.toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Chidi/ })).toHaveTextContent(
+    /Reply to a muted message/,
+  );
+});
+
+test('Show lists the filtered headers', async () => {
+  await renderThreadList(await createGroupContext(ARTICLES));
+  await runRowAction(THREAD_ROW, 'Mute thread');
+
+  await pressButton('Show 3 muted messages');
+
+  expect(screen.getAllByRole('button', { name: /Subject a/ })).toHaveLength(3);
+});
+
+test('a filtered favourite stays under Favourites', async () => {
+  const context = await createGroupContext(ARTICLES);
+  await setFavourite(context.database, (await context.getHeader('b')).id, true);
+  await renderThreadList(context);
+  await runRowAction(THREAD_ROW, 'Mute thread');
+
+  await pressControl('tab', 'Favourites');
+
+  expect(screen.getByText('Bo')).toBeOnTheScreen();
+});
