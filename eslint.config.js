@@ -74,6 +74,11 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'parse', message: 'Hermes misreads RFC 5322 dates.' },
+        { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
+        { property: 'groupBy', message: 'Hermes lacks Object.groupBy and Map.groupBy.' },
+        { object: 'Array', property: 'fromAsync', message: 'Hermes lacks it.' },
+        { property: 'throwIfAborted', message: "React Native's AbortSignal lacks it." },
+        { object: 'signal', property: 'reason', message: "React Native's AbortSignal lacks it." },
       ],
       'no-restricted-globals': [
         'error',
