@@ -86,7 +86,7 @@ export async function listSentDrafts(sql: Sql): Promise<SentDraft[]> {
        poster_email AS fromAddress, updated_at AS date,
        EXISTS (SELECT 1 FROM subscriptions WHERE subscriptions.server_id = drafts.server_id
                  AND subscriptions.name IN (SELECT value FROM json_each(group_names)))
-         AND message_id NOT IN (SELECT message_id FROM removed_articles) AS isPending
+         AS isPending
      FROM drafts JOIN servers ON servers.id = server_id
      WHERE state = 'sent'
        AND NOT EXISTS (SELECT 1 FROM headers WHERE headers.message_id = drafts.message_id)

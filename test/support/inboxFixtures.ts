@@ -1,6 +1,8 @@
 import type { Database } from '../../src/database/Database';
+import { markDraftSent } from '../../src/database/drafts';
 import { saveKillFileRule } from '../../src/database/killFileRules';
 import { DEFAULT_GROUP, formatMessageId } from '../fakes/formatArticle';
+import { DRAFT_ID, storeDraft } from './draftFixtures';
 import type { ServerContext } from './testContext';
 import { TEST_SERVER_SETTINGS } from './testServerSettings';
 
@@ -21,22 +23,9 @@ export const REPLY_ARTICLE = {
 };
 
 /** Stores the draft that sending OWN_ARTICLE leaves behind. */
-export async function insertSentDraft(
-  { database, server }: ServerContext,
-  groupName = DEFAULT_GROUP,
-) {
-  await database.runQuery(
-    `INSERT INTO drafts (id, server_id, group_names, followup_to, reference_ids, reply_to, subject,
-       body, state, message_id, updated_at)
-     VALUES ('sent', ?, ?, '[]', '[]', '', ?, 'How long?', 'sent', ?, ?)`,
-    [
-      server.id,
-      JSON.stringify([groupName]),
-      OWN_ARTICLE.subject,
-      formatMessageId(OWN_ARTICLE.id),
-      Date.now(),
-    ],
-  );
+export async function insertSentDraft(context: ServerContext, groupName = DEFAULT_GROUP) {
+  await storeDraft(context, { groups: [groupName], subject: OWN_ARTICLE.subject });
+  await markDraftSent(context.database, DRAFT_ID, formatMessageId(OWN_ARTICLE.id));
 }
 
 /** Adds a kill file rule for every group. `pattern` must be in lower case. */

@@ -10,6 +10,10 @@ test.each([
   expect(createExcerpt(text)).toBe('The answer');
 });
 
+test('keeps a sentence that introduces a quote', () => {
+  expect(createExcerpt('This part is wrong:\n> Ten minutes')).toBe('This part is wrong:');
+});
+
 test('starts at a word shortly before the match', () => {
   const text = `${'filler '.repeat(100)}the Mirror cools`;
 

@@ -1,39 +1,34 @@
 import { collapseWhitespace } from '../../primitives/collapseWhitespace';
 import { findSearchMatch } from '../../primitives/findSearchMatch';
+import { parseLine, type BodyLine } from '../articleBody/bodyLine';
+import { isAttribution } from '../articleBody/isAttribution';
+import { removeSignature } from '../compose/replyText';
 
 // More than two lines hold on a tablet, so it is the text view that truncates.
 const MAX_EXCERPT_LENGTH = 300;
 // Short enough for the match to stay within two lines of CJK text on a narrow phone.
 const MAX_CONTEXT_LENGTH = 24;
+const MAX_PARSED_LINE_COUNT = 1000;
 
-const SIGNATURE_SEPARATOR = '-- ';
-const ATTRIBUTION_START = /^(On|In) /;
-const ATTRIBUTION_END = /[:：]$/;
+const ATTRIBUTION_LINE_COUNTS = [3, 2, 1];
 const SPLIT_SURROGATE = /^[\uDC00-\uDFFF]|[\uD800-\uDBFF]$/g;
 
-function isQuoteLine(line: string): boolean {
-  return line.startsWith('>');
+/** Removes the blank lines and an attribution such as "Ana wrote:" from the end of `lines`. */
+function trimAttribution(lines: BodyLine[]): void {
+  while (lines.at(-1)?.text === '') lines.pop();
+  const lineCount = ATTRIBUTION_LINE_COUNTS.find((count) => isAttribution(lines.slice(-count)));
+  if (lineCount) lines.splice(-lineCount);
 }
 
-/** Returns how many of the last of `lines` form an attribution such as "Ana wrote:". */
-function countAttributionLines(lines: string[]): number {
-  const lastLine = lines.at(-1)?.trimEnd() ?? '';
-  if (!ATTRIBUTION_END.test(lastLine)) return 0;
-  const isWrapped = !ATTRIBUTION_START.test(lastLine) && ATTRIBUTION_START.test(lines.at(-2) ?? '');
-  return isWrapped ? 2 : 1;
-}
-
-/** Returns `text` without its quotes, their attribution and the signature. */
+/** Returns the start of `text` without its quotes, their attributions and the signature. */
 function getUnquotedText(text: string): string {
-  const lines = text.split('\n').filter((line) => line.trim() !== '');
-  const signatureIndex = lines.lastIndexOf(SIGNATURE_SEPARATOR);
-  if (signatureIndex !== -1) lines.splice(signatureIndex);
-  const quoteIndex = lines.findIndex(isQuoteLine);
-  if (quoteIndex !== -1) {
-    const lineCount = countAttributionLines(lines.slice(0, quoteIndex));
-    lines.splice(quoteIndex - lineCount, lineCount);
+  const unquotedLines: BodyLine[] = [];
+  for (const rawLine of removeSignature(text).split('\n', MAX_PARSED_LINE_COUNT)) {
+    const line = parseLine(rawLine);
+    if (line.quoteDepth === 0) unquotedLines.push(line);
+    else trimAttribution(unquotedLines);
   }
-  return lines.filter((line) => !isQuoteLine(line)).join('\n');
+  return unquotedLines.map((line) => line.text).join('\n');
 }
 
 function sliceExcerpt(line: string, startIndex: number): string {

@@ -5,8 +5,8 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Screen, Toolbar, useContentPadding } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SearchField } from '../../ui/SearchField';
+import { useDebouncedValue } from '../../ui/useDebouncedValue';
 import { SearchResults } from './SearchResults';
-import { useDebouncedValue } from './useDebouncedValue';
 
 export const SEARCH_DEBOUNCE_MS = 200;
 
