@@ -20,10 +20,11 @@ export type LinkDestination =
   | { kind: 'threadList'; subscriptionId: number }
   | { kind: 'groupBrowser'; serverId: string };
 
-/** The steps that a link may take only with the user's consent. */
+/** How resolving a link asks for the user's consent and shows that it is waiting. */
 export interface LinkPrompts {
   confirmSubstituteServer(authority: HostInput, server: Server): Promise<boolean>;
   confirmSubscription(groupName: string, server: Server): Promise<boolean>;
+  reportDelay<Result>(request: Promise<Result>): Promise<Result>;
 }
 
 /** Stores the article in the group, updates the lists and returns the header id. */
@@ -71,7 +72,7 @@ function selectSubscription(
     const [groupName] = groupNames;
     if (!groupName) throw new AppError('noSuchGroup', 'Article has no Newsgroups header');
     if (!(await prompts.confirmSubscription(groupName, server))) return null;
-    if (!(await dispatch(subscribeByName(server.id, groupName)))) {
+    if (!(await prompts.reportDelay(dispatch(subscribeByName(server.id, groupName))))) {
       throw new AppError('noSuchGroup', `Server does not carry ${groupName}`);
     }
     return findMatchingSubscription();
@@ -87,7 +88,9 @@ function resolveMessageId(
     const headers = await listHeadersByMessageId(services.database, [messageId]);
     const header = headers.find(({ serverId }) => serverId === server.id) ?? headers[0];
     if (header) return { kind: 'message', headerId: header.id };
-    const article = await fetchUnlistedArticle(services, { serverId: server.id, messageId });
+    const article = await prompts.reportDelay(
+      fetchUnlistedArticle(services, { serverId: server.id, messageId }),
+    );
     const subscription = await dispatch(selectSubscription(server, article.newsgroups, prompts));
     if (!subscription) return null;
     const headerId = await dispatch(addUnlistedArticle(subscription.id, article));
@@ -120,7 +123,9 @@ export function resolveNewsUrl(
     const header = await findHeaderByNumber(database, subscription.id, articleNumber);
     if (header) return { kind: 'message', headerId: header.id };
     const client = connections.getClient(server.id, 'interactive');
-    const messageId = await fetchMessageId(client, subscription.rawName, articleNumber);
+    const messageId = await prompts.reportDelay(
+      fetchMessageId(client, subscription.rawName, articleNumber),
+    );
     return dispatch(resolveMessageId(server, messageId, prompts));
   };
 }

@@ -15,6 +15,7 @@ import { parseNewsUrl } from './parseNewsUrl';
 
 // Any other scheme could start a call, or pass a stranger's input to another app.
 const EXTERNAL_URL = /^(?:https?:\/\/|mailto:)/i;
+const NOTICEABLE_DELAY_MS = 700;
 
 function createLinkPrompts(showDialog: ReturnType<typeof useShowDialog>): LinkPrompts {
   return {
@@ -34,6 +35,11 @@ function createLinkPrompts(showDialog: ReturnType<typeof useShowDialog>): LinkPr
         choices: [{ label: 'Subscribe' }],
       });
       return choice !== null;
+    },
+    reportDelay(request) {
+      const showNotice = () => showToast({ kind: 'info', title: 'Opening link…' });
+      const timer = setTimeout(showNotice, NOTICEABLE_DELAY_MS);
+      return request.finally(() => clearTimeout(timer));
     },
   };
 }

@@ -54,6 +54,7 @@ export function formatHtmlDocument(markup: string, theme: DocumentTheme): string
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
 <meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="format-detection" content="telephone=no">
 <title>Message</title>
 <style>${formatStyleSheet(theme)}</style>
 </head>

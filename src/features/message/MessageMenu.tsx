@@ -31,7 +31,9 @@ export function MessageMenu({ header, options, onChangeOptions, onClose }: Messa
   const { sharing } = useAdapters();
   const runAction = useRunAction();
   const replyItems = useReplyMenuItems(header);
-  const { text } = useShownText(header, options);
+  const { text, error } = useShownText(header, options);
+  // A body that cannot be decoded still has a source to view.
+  const hasBody = text !== null || error !== undefined;
 
   function toggleReadState() {
     return runAction(async (dispatch) => {
@@ -84,7 +86,7 @@ export function MessageMenu({ header, options, onChangeOptions, onClose }: Messa
           icon: header.isRead ? CircleIcon : CheckIcon,
           onPress: toggleReadState,
         },
-        ...(header.bodyState === 'loaded' ? viewItems : []),
+        ...(hasBody ? viewItems : []),
         text !== null && { label: 'Copy', icon: CopyIcon, onPress: () => copyText(text) },
         text !== null && {
           label: 'Share',
