@@ -1,12 +1,20 @@
 import { Directory, File } from 'expo-file-system';
+import { AppError } from '../../primitives/AppError';
 import type { FileStore } from '../types';
 
 export function createFileStore(rootDirectory: Directory): FileStore {
   return {
     async writeFile(path, bytes) {
-      const file = new File(rootDirectory, path);
-      file.create({ intermediates: true, overwrite: true });
-      file.write(bytes);
+      // An interrupted write must not leave a truncated file at `path`.
+      const temporaryFile = new File(rootDirectory, `${path}.tmp`);
+      temporaryFile.create({ intermediates: true, overwrite: true });
+      temporaryFile.write(bytes);
+      // Android ignores the short byte count that FileChannel.write returns on a full disk.
+      if (temporaryFile.size < bytes.length) {
+        temporaryFile.delete();
+        throw new AppError('storageFull', `Short write of ${bytes.length} bytes to ${path}`);
+      }
+      temporaryFile.moveSync(new File(rootDirectory, path), { overwrite: true });
     },
     readFile: (path) => new File(rootDirectory, path).bytes(),
     async getFileUri(path) {

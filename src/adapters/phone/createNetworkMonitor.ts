@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { NetworkMonitor, NetworkState } from '../types';
 
 export function createNetworkMonitor(): NetworkMonitor {
@@ -10,6 +11,10 @@ export function createNetworkMonitor(): NetworkMonitor {
   NetInfo.addEventListener(({ isConnected, type }) => {
     state = { isOffline: isConnected === false, isWifi: type === 'wifi' };
     for (const listener of listeners) listener();
+  });
+  // iOS reports no change that happens while the app is in the background.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void NetInfo.refresh();
   });
 
   return {
