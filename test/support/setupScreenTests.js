@@ -19,3 +19,5 @@ jest.mock('react-native-gesture-handler', () => ({
   ...jest.requireActual('react-native-gesture-handler'),
   RectButton: require('react-native').Pressable,
 }));
+// jest-expo has no mock of this native module.
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
