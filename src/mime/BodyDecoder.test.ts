@@ -74,6 +74,21 @@ test('collects the attachments of an enclosed message', () => {
   expect(article.attachments).toMatchObject([{ name: 'a.gif' }]);
 });
 
+test('decodes the first fragment of a message/partial', () => {
+  const article = decodeTestArticle({
+    headers: { 'Content-Type': 'message/partial; id=a; number=1' },
+    body: 'Content-Transfer-Encoding: quoted-printable\n\n=C3=A9',
+  });
+
+  expect(article.textPart).toBe('é');
+});
+
+test('displays a body with a misspelt type as text', () => {
+  const headers = { 'Content-Type': 'plain/text' };
+
+  expect(decodeTestArticle({ headers, body: 'Text' }).textPart).toBe('Text');
+});
+
 test('displays a named text part only when it is the first text', () => {
   const createNamedPart = (name: string) => ({
     headers: { 'Content-Disposition': `inline; filename=${name}` },

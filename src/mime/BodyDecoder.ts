@@ -20,7 +20,19 @@ const ENCLOSED_MESSAGE_TYPE = /^message\/(?:rfc822|news|global)$/;
 const ENCLOSED_HEADER_NAMES = ['From', 'Date', 'Newsgroups', 'Subject'];
 // Delivery reports, control messages and clear-signed PGP are readable text too.
 const TEXT_TYPE = /^(?:text\/|message\/|application\/(?:news-|pgp$))/;
+const BINARY_TYPE = /^(?:application|audio|font|image|model|video)\//;
 const EMPTY_SECTION: TextSection = { textPart: '' };
+
+/** Only the first fragment of a message/partial starts with header fields. */
+function isEnclosedMessage({ mimeType, parameters }: Entity): boolean {
+  if (mimeType === 'message/partial') return Number(parameters.get('number')) === 1;
+  return ENCLOSED_MESSAGE_TYPE.test(mimeType);
+}
+
+/** An invented or misspelt type, such as "plain/text", counts as text unless it is in base64. */
+function isText({ mimeType, transferEncoding }: Entity): boolean {
+  return TEXT_TYPE.test(mimeType) || (!BINARY_TYPE.test(mimeType) && transferEncoding !== 'base64');
+}
 
 /** Traverses the MIME tree of one article, returning its text and collecting its attachments. */
 export class BodyDecoder {
@@ -36,8 +48,7 @@ export class BodyDecoder {
       throw new AppError('limitExceeded', `MIME nesting depth exceeds ${MAX_MIME_DEPTH}`);
     }
     if (entity.mimeType.startsWith('multipart/')) return this.decodeMultipart(entity, depth);
-    if (ENCLOSED_MESSAGE_TYPE.test(entity.mimeType))
-      return this.decodeEnclosedMessage(entity, depth);
+    if (isEnclosedMessage(entity)) return this.decodeEnclosedMessage(entity, depth);
     return this.isInlineText(entity) ? this.decodeInlineText(entity) : this.addAttachment(entity);
   }
 
@@ -77,7 +88,7 @@ export class BodyDecoder {
   }
 
   private isInlineText(entity: Entity): boolean {
-    if (!TEXT_TYPE.test(entity.mimeType)) return false;
+    if (!isText(entity)) return false;
     if (/^[ \t]*attachment/i.test(entity.getHeader('content-disposition'))) return false;
     // Some senders give the main text a file name.
     return !this.firstTextEntity || getFileName(entity, this.getFileNameCharset()) === '';

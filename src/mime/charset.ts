@@ -12,8 +12,8 @@ export function isCharsetDependent(bytes: ByteString): boolean {
 function decodeIso2022Jp(bytes: ByteString): string {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loaded on first use.
   const { convert }: typeof import('encoding-japanese') = require('encoding-japanese');
-  return bytes.replace(/[^\r\n]+/g, (line) =>
-    convert(line, { from: 'JIS', to: 'UNICODE', type: 'string' }),
+  return bytes.replace(/[\x1b\x80-\xff][^\r\n]*/g, (lineRemainder) =>
+    convert(lineRemainder, { from: 'JIS', to: 'UNICODE', type: 'string' }),
   );
 }
 

@@ -80,6 +80,10 @@ test.each([
 
 test.each([
   ['uuencode with a corrupt line', uuencodedFile.replace(/(\nM.*\nM)./, '$1x')],
+  [
+    'uuencode with consecutive corrupt lines',
+    uuencodedFile.replaceAll('\\', '\xa5').replaceAll('``', '~~'),
+  ],
   ['yEnc with a wrong size', yencFile.replace('=yend size=400', '=yend size=401')],
   ['yEnc with a wrong part checksum', formatYencPart(0, 400).replace(/pcrc32=\w+/, 'pcrc32=1')],
   ['one yEnc part of a larger file', formatYencPart(150, 400)],

@@ -10,6 +10,7 @@ test.each([
   ['" " <bo@example.org>', 'bo@example.org'],
   ['"Bo \\"B\\" Lind" <bo@example.org>', 'Bo "B" Lind'],
   ['"Bo <b@example.org>, PhD" <bo@example.org>', 'Bo <b@example.org>, PhD'],
+  ['"\\"<b@c>," <bo@example.org>', '"<b@c>,'],
   ['Lind, Bo <bo@example.org>', 'Lind, Bo'],
   ['Bo (at work) <bo@example.org>', 'Bo (at work)'],
   ['Bo <bo@example.org> (at work)', 'Bo'],

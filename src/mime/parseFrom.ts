@@ -8,7 +8,7 @@ export interface Sender {
 }
 
 // The first mailbox of "Name <address>, Name <address>".
-const FIRST_MAILBOX = /^(?:"[^"]*")?[^"<]*<[^<>@]*@[^<>]*>(?= *,)/;
+const FIRST_MAILBOX = /^(?:"[^"\\]*")?[^"<]*<[^<>@]*@[^<>]*>(?= *,)/;
 const ADDRESS_THEN_COMMENT = /^([^ "<(]+) *\((.*)\)$/;
 const QUOTED_NAME_THEN_ADDRESS = /^(".*") +([^ "]+)$/;
 const COMMENT_THEN_ADDRESS = /^\((.*)\) *([^ ()]+)$/;

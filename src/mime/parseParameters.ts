@@ -48,7 +48,7 @@ function decodePercentEscapes(value: string): string {
   return value.replace(/%([0-9a-f]{2})/gi, (_match, hexDigits: string) => decodeHexByte(hexDigits));
 }
 
-function joinSections(sections: Section[]): string {
+function decodeExtendedValue(sections: Section[]): string {
   sections.sort((first, second) => first.index - second.index);
   const joinedValue = sections
     .map(({ value, isEncoded }) => (isEncoded ? decodePercentEscapes(value) : value))
@@ -56,6 +56,7 @@ function joinSections(sections: Section[]): string {
   const match = sections[0]?.isEncoded ? CHARSET_AND_LANGUAGE.exec(sections[0].value) : null;
   const [prefix = '', charset] = match ?? [];
   const content = joinedValue.slice(prefix.length);
+  // Characters outside ASCII were sent unescaped, and the caller has decoded them.
   const isAlreadyDecoded = sections.some(({ value }) => /[^\0-~]/.test(value));
   return isAlreadyDecoded ? content : decodeText(content, charset || 'utf-8');
 }
@@ -77,6 +78,7 @@ export function parseParameters(header: string): Map<string, string> {
     sections.push({ index: Number(indexDigits), isEncoded: rawName.endsWith('*'), value });
     sectionsByName.set(name, sections);
   }
-  for (const [name, sections] of sectionsByName) parameters.set(name, joinSections(sections));
+  for (const [name, sections] of sectionsByName)
+    parameters.set(name, decodeExtendedValue(sections));
   return parameters;
 }

@@ -5,6 +5,8 @@ import { readLine } from './readLine';
 const BEGIN_LINE = /^begin +[0-7]{3,6} +([^ ].*)/;
 const END_LINE = /^end[ \t]*$/;
 const NON_UUENCODE_CHARACTER = /[^ -`]/;
+// A full line of 45 bytes in which a gateway has replaced characters.
+const CORRUPT_FULL_LINE = /^M[^a-z]{60}/;
 const DIGIT_OFFSET = 32;
 const DIGIT_MASK = 0x3f;
 // Some encoders append a checksum or a guard character to each line.
@@ -48,6 +50,7 @@ function decodeLines(lines: ByteString[]): Uint8Array {
 
 /** True when the invalid `line` is a corrupt line of the file, and not the text after it. */
 function isInsideFile(line: ByteString, nextLine: ByteString): boolean {
+  if (CORRUPT_FULL_LINE.test(line)) return true;
   return !BEGIN_LINE.test(line) && (nextLine === '`' || classifyLine(nextLine) === 'complete');
 }
 
