@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 test.beforeEach(async ({ app }) => {
   await app.launchApp();
   await app.getControl('tab', 'Inbox').tap();
-  // The excerpt shows once the first refresh has fetched the bodies of the replies.
+  // The excerpt shows once the bodies of the replies are stored.
   await app.getText(/^Give it forty/).waitFor();
 });
 

@@ -5,7 +5,7 @@ import { SkeletonCards } from '../../ui/Skeleton';
 import { FailureState } from '../errors/FailureState';
 import { useRunAction } from '../errors/useRunAction';
 import { ArticleCard } from './ArticleCard';
-import { prefetchSentBodies } from './inboxActions';
+import { prefetchExcerptBodies } from './inboxActions';
 import { useListInboxHeadersInfiniteQuery, useListSentDraftsQuery } from './inboxApi';
 import { mergeInboxItems } from './mergeInboxItems';
 import { SentDraftCard } from './SentDraftCard';
@@ -23,11 +23,12 @@ export function InboxList({ kind, emptyState, onRefresh }: InboxListProps) {
   const headers = headerQuery.data?.pages.flat() ?? [];
   const items = mergeInboxItems(headers, draftQuery.data ?? [], headerQuery.hasNextPage);
   const isLoading = headerQuery.isLoading || draftQuery.isLoading;
-  const newestHeaderId = headers[0]?.id;
+  // A refresh fetches the bodies of new replies, but not those of the user's own articles.
+  const newestSentId = kind === 'sent' ? headers[0]?.id : undefined;
 
   useEffect(() => {
-    if (kind === 'sent' && newestHeaderId !== undefined) void runAction(prefetchSentBodies());
-  }, [runAction, kind, newestHeaderId]);
+    if (!headerQuery.isLoading) void runAction(prefetchExcerptBodies(kind));
+  }, [runAction, kind, headerQuery.isLoading, newestSentId]);
 
   const { error, refetch } = draftQuery.error ? draftQuery : headerQuery;
   if (error) return <FailureState failure={error} onRetry={() => refetch()} />;

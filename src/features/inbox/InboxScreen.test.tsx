@@ -95,13 +95,19 @@ test('Watched lists only the watched thread', async () => {
   expect(screen.getByText(/^Subject/)).toHaveTextContent('Subject a');
 });
 
-test('Sent shows the excerpt of an own article', async () => {
-  await renderApp(await createGroupContext([OWN_ARTICLE]), '/inbox');
+test.each([
+  ['Replies', 'Forty minutes.'],
+  ['Sent', 'Body of own'],
+])(
+  'opening %s fetches the bodies that its excerpts lack',
+  async (sectionLabel, expectedExcerpt) => {
+    await renderApp(await createGroupContext([OWN_ARTICLE, REPLY_ARTICLE]), '/inbox');
 
-  await pressControl('tab', 'Sent');
+    await pressControl('tab', sectionLabel);
 
-  expect(screen.getByText('Body of own')).toBeOnTheScreen();
-});
+    expect(screen.getByText(expectedExcerpt)).toBeOnTheScreen();
+  },
+);
 
 test('Sent marks a draft as pending until its article arrives', async () => {
   const context = await createGroupContext();

@@ -15,10 +15,10 @@ export function prefetchReplyBodies(serverId: string): AppThunk {
   return prefetchListBodies('replies', serverId);
 }
 
-/** Fetches the bodies of the user's own articles on every server, for their excerpts. */
-export function prefetchSentBodies(): AppThunk {
+/** Fetches, from every server, the bodies that the list still lacks for its excerpts. */
+export function prefetchExcerptBodies(kind: InboxListKind): AppThunk {
   return async (dispatch, _getState, { database }) => {
     const servers = await listServers(database);
-    await Promise.all(servers.map(({ id }) => dispatch(prefetchListBodies('sent', id))));
+    await Promise.all(servers.map(({ id }) => dispatch(prefetchListBodies(kind, id))));
   };
 }
