@@ -14,7 +14,7 @@ import { useListModeratedGroupsQuery } from '../drafts/draftsApi';
 import { BodyField } from './BodyField';
 import { ImageRefusalAlert, ModerationAlert, ParentAlert, SendAlert } from './ComposeAlerts';
 import { IsReadOnlyContext } from './ComposeInput';
-import { composeSchema, convertToValues, hasValidPoster } from './composeSchema';
+import { applyValues, composeSchema, convertToValues, hasValidPoster } from './composeSchema';
 import { parseGroupList } from './groupList';
 import { HeaderFields, PosterFields } from './HeaderFields';
 import { IMAGE_BAR_HEIGHT, ImageBar } from './ImageBar';
@@ -48,8 +48,9 @@ export function ComposeForm({ composition, server }: { composition: Composition;
   const [submitForm] = useSingleFlight(form.handleSubmit(sendValues));
   const { status } = sendState;
   const isReadOnly = status === 'sending' || status === 'sent';
+  const hasUnsentText = status === 'failed' || (status === 'editing' && isStored);
 
-  useLeaveConfirmation(status === 'failed' || (status === 'editing' && isStored), draft);
+  useLeaveConfirmation(hasUnsentText, () => applyValues(draft, form.getValues()));
 
   useEffect(() => {
     if (status === 'sent') navigateBack();

@@ -31,7 +31,10 @@ export const composeSchema = posterSchema.extend({
       (text) => [...text].length <= MAX_SUBJECT_LENGTH,
       `Shorten the subject to ${MAX_SUBJECT_LENGTH} characters.`,
     ),
-  body: z.string().refine((text) => removeSignature(text).trim() !== '', 'Write a message.'),
+  body: z
+    .string()
+    .regex(/\S/, 'Write a message.')
+    .refine((text) => removeSignature(text).trim() !== '', 'Write a message above the signature.'),
   image: z.custom<DraftImage | null>(),
 });
 

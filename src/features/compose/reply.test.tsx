@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { decodePostedArticle } from '../../../test/support/draftFixtures';
-import { fillField, pressButton } from '../../../test/support/renderApp';
-import { composeReply, renderReply } from '../../../test/support/renderCompose';
+import { fillField, pressButton, renderMessage } from '../../../test/support/renderApp';
+import { composeMessage, composeReply, renderReply } from '../../../test/support/renderCompose';
 import { createGroupContext } from '../../../test/support/testContext';
 
 async function sendReply(): Promise<void> {
@@ -76,4 +76,25 @@ test('sends a reply that is only quotation after a confirmation', async () => {
   await pressButton('Send anyway');
 
   expect(fakeServer.postedArticles).toHaveLength(1);
+});
+
+test('Cancel this message removes a post sent from the app and returns to the list', async () => {
+  await composeMessage(await createGroupContext());
+  await pressButton('Send');
+  await pressButton(/^Typed subject/);
+  await pressButton('Message options');
+
+  await pressButton('Cancel this message');
+  await pressButton('Remove message');
+
+  expect(screen.getByText('No messages')).toBeOnTheScreen();
+});
+
+test('an article that only bears the own address offers no cancel', async () => {
+  await renderMessage(await createGroupContext([{ id: 'a', from: 'reader@example.org' }]), 'a');
+
+  await pressButton('Message options');
+
+  expect(screen.getByText('Reply by e-mail')).toBeOnTheScreen();
+  expect(screen.queryByText('Cancel this message')).not.toBeOnTheScreen();
 });

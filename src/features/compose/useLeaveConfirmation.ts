@@ -1,12 +1,12 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import type { DraftKey } from '../../sync/draftImage';
+import type { DraftContent } from '../../database/drafts';
 import { useShowDialog } from '../../ui/Dialog';
-import { discardDraft } from '../drafts/draftActions';
+import { discardDraft, saveDraft } from '../drafts/draftActions';
 import { useRunAction } from '../errors/useRunAction';
 
 /** Asks Discard or Keep on the Back button, the edge swipe and Android's back alike. */
-export function useLeaveConfirmation(hasUnsentText: boolean, draft: DraftKey): void {
+export function useLeaveConfirmation(hasUnsentText: boolean, getDraft: () => DraftContent): void {
   const navigation = useNavigation();
   const showDialog = useShowDialog();
   const runAction = useRunAction();
@@ -17,7 +17,15 @@ export function useLeaveConfirmation(hasUnsentText: boolean, draft: DraftKey): v
       message: 'Your message has not been sent. Drafts wait for you on the Servers screen.',
       choices: [{ label: 'Keep draft' }, { label: 'Discard', variant: 'danger' }],
     });
-    if (choice === 'Discard') await runAction(discardDraft(draft));
-    if (choice) navigation.dispatch(data.action);
+    if (choice === 'Discard') {
+      await runAction(discardDraft(getDraft()));
+      navigation.dispatch(data.action);
+    } else if (choice === 'Keep draft') {
+      // The screen stays open when the draft cannot be stored, as on a full disk.
+      await runAction(async (dispatch) => {
+        await dispatch(saveDraft(getDraft()));
+        navigation.dispatch(data.action);
+      });
+    }
   });
 }

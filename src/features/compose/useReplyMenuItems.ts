@@ -27,6 +27,8 @@ function useCancelArticle() {
   const dispatch = useAppDispatch();
   const showDialog = useShowDialog();
   const navigation = useNavigationContainerRef();
+  const getCurrentRoute = (): { key: string } | undefined => navigation.getCurrentRoute();
+
   return async function confirmCancellation(header: ArticleHeader) {
     const choice = await showDialog({
       title: 'Cancel this message?',
@@ -34,7 +36,7 @@ function useCancelArticle() {
       choices: [{ label: 'Remove message', variant: 'danger' }],
     });
     if (!choice) return;
-    const routeKey = navigation.getCurrentRoute()?.key;
+    const routeKey = getCurrentRoute()?.key;
     showToast({ kind: 'info', title: 'Cancelling…' });
     try {
       if ((await dispatch(cancelSentArticle(header))) === 'stillOnServer') {
@@ -43,7 +45,7 @@ function useCancelArticle() {
       }
       showToast({ title: 'Message cancelled' });
       // Leaves the screen of the deleted article, unless the user already has.
-      if (navigation.getCurrentRoute()?.key === routeKey) navigateBack();
+      if (getCurrentRoute()?.key === routeKey) navigateBack();
     } catch (error) {
       showCancelFailure(convertToFailure(error));
     }

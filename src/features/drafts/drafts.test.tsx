@@ -65,6 +65,17 @@ test.each([
   expect(await listUnsentDrafts(context.database)).toHaveLength(expectedCount);
 });
 
+test('Keep draft stays in Compose when the draft cannot be stored', async () => {
+  const context = await createGroupContext();
+  await composeMessage(context);
+  await context.database.runQuery('PRAGMA query_only = ON');
+
+  await pressButton('Back');
+  await pressButton('Keep draft');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Typed body');
+});
+
 test('a back action from the system asks too, and Cancel stays in Compose', async () => {
   await composeMessage(await createGroupContext());
 
