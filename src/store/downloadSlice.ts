@@ -19,6 +19,8 @@ export interface DownloadCounts {
 
 export interface Download extends DownloadCounts {
   isRunning: boolean;
+  /** A cancelled download keeps running until the bodies that have arrived are stored. */
+  isCancelled: boolean;
   /** True while every request that joined the download was automatic. */
   isAutomatic: boolean;
   subscriptionIds: number[];
@@ -32,6 +34,7 @@ type ServerAction<Payload> = PayloadAction<{ serverId: string } & Payload>;
 
 const NEW_DOWNLOAD: Download = {
   isRunning: true,
+  isCancelled: false,
   isAutomatic: true,
   subscriptionIds: [],
   queuedSubscriptionIds: [],
@@ -52,6 +55,7 @@ export const downloadSlice = createSlice({
     downloadRequested(state, { payload }: PayloadAction<DownloadRequest>) {
       const { serverId, subscriptionIds, isAutomatic = false } = payload;
       const download = state[serverId]?.isRunning ? state[serverId] : NEW_DOWNLOAD;
+      if (download.isCancelled && isAutomatic) return;
       const addRequestedIds = (ids: number[]) => [...new Set([...ids, ...subscriptionIds])];
       state[serverId] = {
         ...download,
@@ -71,6 +75,12 @@ export const downloadSlice = createSlice({
       download.missingCount += payload.missingCount ?? 0;
       download.refusedCount += payload.refusedCount ?? 0;
     },
+    downloadCancelled(state, { payload: serverId }: PayloadAction<string>) {
+      const download = state[serverId];
+      if (!download) return;
+      download.isCancelled = true;
+      download.queuedSubscriptionIds = [];
+    },
     downloadEnded(state, { payload }: ServerAction<{ failure?: Failure }>) {
       const download = state[payload.serverId];
       if (!download) return;
@@ -87,6 +97,7 @@ export const {
   downloadRequested,
   downloadQueueTaken,
   downloadCountsAdded,
+  downloadCancelled,
   downloadEnded,
   downloadResultDismissed,
 } = downloadSlice.actions;

@@ -37,7 +37,7 @@ test('a second download has nothing to do', async () => {
 
 test('the result counts the messages that the server no longer has', async () => {
   const { fakeServer } = await renderGroups();
-  fakeServer.setResponse('ARTICLE <a1@', '430 No such article');
+  fakeServer.setResponse('ARTICLE <a3@', '430 No such article');
 
   await pressButton(DOWNLOAD_ALL);
 
@@ -48,7 +48,7 @@ test('the result counts the messages that the server no longer has', async () =>
 
 test('Cancel replaces the progress with what was kept', async () => {
   const { fakeServer } = await renderGroups();
-  fakeServer.delayResponse('ARTICLE <a1@');
+  fakeServer.delayResponse('ARTICLE <a3@');
   await pressButton(DOWNLOAD_ALL);
   expect(screen.getByRole('progressbar', { name: 'Downloading… 2 of 3' })).toBeOnTheScreen();
 
@@ -59,7 +59,7 @@ test('Cancel replaces the progress with what was kept', async () => {
 
 test('Try again continues after a lost connection', async () => {
   const { fakeServer } = await renderGroups();
-  fakeServer.setOverride('ARTICLE <a1@', { fault: 'drop', times: 2 });
+  fakeServer.setOverride('ARTICLE <a3@', { fault: 'drop', times: 2 });
   await pressButton(DOWNLOAD_ALL);
 
   await pressButton('Try again');

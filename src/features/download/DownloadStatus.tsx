@@ -22,6 +22,7 @@ export function DownloadStatus({ serverId }: { serverId: string }) {
 
   if (!download || (download.isAutomatic && download.totalCount === 0)) return null;
   if (download.isRunning) {
+    if (download.isCancelled) return <ProgressCard label="Cancelling…" />;
     return (
       <ProgressCard
         {...describeDownloadProgress(download)}

@@ -103,6 +103,17 @@ test('a run after Cancel requests only what had not arrived', async () => {
   expect(await downloadGroups()).toMatchObject({ totalCount: 2, storedCount: 2 });
 });
 
+test('a request made while Cancel is taking effect is not lost', async () => {
+  const context = await createDownloadContext([{ id: 'a' }]);
+  void context.downloadGroups();
+  void context.dispatch(cancelDownload(context.serverId));
+
+  await context.downloadGroups();
+  await flushMicrotasks();
+
+  expect(await context.listBodyStates()).toEqual(['loaded']);
+});
+
 test('opening a message does not wait for a stalled download', async () => {
   const context = await createDownloadContext(createRootArticles(2));
   context.fakeServer.setOverride('ARTICLE', { fault: 'stall', times: 1 });

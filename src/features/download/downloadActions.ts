@@ -4,6 +4,7 @@ import { listPendingBodies } from '../../database/pendingBodies';
 import { convertToFailure } from '../../primitives/AppError';
 import type { AppThunk } from '../../store/createStore';
 import {
+  downloadCancelled,
   downloadCountsAdded,
   downloadEnded,
   downloadQueueTaken,
@@ -82,12 +83,21 @@ export function downloadUnreadBodies(request: DownloadRequest): AppThunk<Downloa
     } catch (error) {
       dispatch(downloadEnded({ serverId, failure: convertToFailure(error) }));
     }
-    return getDownload();
+
+    const result = getDownload();
+    if (!result?.isCancelled || result.queuedSubscriptionIds.length === 0) return result;
+    // These groups were requested after Cancel.
+    return dispatch(
+      downloadUnreadBodies({ serverId, subscriptionIds: result.queuedSubscriptionIds }),
+    );
   };
 }
 
 export function cancelDownload(serverId: string): AppThunk {
-  return async (_dispatch, _getState, { tasks }) => tasks.cancelTask(getTaskKey(serverId));
+  return async (dispatch, _getState, { tasks }) => {
+    dispatch(downloadCancelled(serverId));
+    tasks.cancelTask(getTaskKey(serverId));
+  };
 }
 
 /** Downloads if `offlineDownloadMode` allows the current network, and stops when it no longer does. */

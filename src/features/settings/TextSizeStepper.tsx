@@ -8,7 +8,7 @@ import { useSetting } from './useSetting';
 
 const TEXT_SCALES = [0.85, 1, 1.15, 1.3, 1.5, 1.75, 2];
 
-/** Its labels have a capped scale, so that the buttons stay under the finger between presses. */
+/** Its labels have a capped scale, which limits how far the buttons move between presses. */
 export function TextSizeStepper() {
   const [textScale, setTextScale] = useSetting('textScale');
   const smallerScale = TEXT_SCALES.filter((scale) => scale < textScale).at(-1) ?? textScale;

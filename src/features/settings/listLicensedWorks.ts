@@ -19,7 +19,6 @@ const PALETTE_CREDIT: LicensedWork = {
 
 /** Loads licenses.json on first use. `npm run licenses` regenerates that file. */
 export function listLicensedWorks(): LicensedWork[] {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
   const notices: LicenseNotice[] = require('./licenses.json');
   const works = notices
     .flatMap(({ packages, text }) => packages.map((entry) => ({ ...entry, text })))
