@@ -3,8 +3,11 @@ import {
   createRootArticles,
   type ServerContext,
 } from '../../test/support/testContext';
-import type { KillFileCriteria, KillFileRuleKind } from './killFileMatching';
-import { previewKillFileRule } from './killFileMatching';
+import {
+  previewKillFileRule,
+  type KillFileCriteria,
+  type KillFileRuleKind,
+} from './killFileMatching';
 import { deleteKillFileRule, listKillFileRules, saveKillFileRule } from './killFileRules';
 import { redecodeHeaders } from './redecodeHeaders';
 import { deleteHeaders } from './storeHeaders';

@@ -2,6 +2,7 @@ import type { ArticleHeader } from '../../database/headers';
 import type { MenuItem } from '../../ui/SheetMenu';
 import { showToast } from '../../ui/Toast';
 import { useRunAction } from '../errors/useRunAction';
+import { getSenderLabel } from '../headers/headerLabels';
 import { addHeaderRule, deleteRule } from './killFileActions';
 import { getRuleText, type HeaderRuleKind } from './ruleCriteria';
 import { RULE_KINDS } from './ruleLabels';
@@ -14,7 +15,7 @@ export function useKillFileMenuItems(header: ArticleHeader, kinds: HeaderRuleKin
     const rule = await runAction(addHeaderRule(header, kind));
     if (!rule) return;
     showToast({
-      title: `${RULE_KINDS[kind].name} muted`,
+      title: `${kind === 'sender' ? getSenderLabel(header) : RULE_KINDS[kind].name} muted`,
       message: `Hidden in ${rule.subscriptionId === null ? 'all groups' : header.groupName}`,
       action: { label: 'Undo', onPress: () => runAction(deleteRule(rule)) },
     });

@@ -47,7 +47,10 @@ export function HeaderSummary(props: HeaderSummaryProps) {
           numberOfLines={3}
           style={styles.subject}
         />
-        <View style={styles.badge}>{badge}</View>
+        <View style={styles.badge}>
+          {props.isWatched && <Icon icon={EyeIcon} size={16} color="violet" weight="fill" />}
+          {badge}
+        </View>
       </View>
       <NotDownloadedNote bodyState={header.bodyState} />
       <View style={styles.senderLine}>
@@ -61,12 +64,11 @@ export function HeaderSummary(props: HeaderSummaryProps) {
             numberOfLines={1}
             style={styles.senderName}
           />
-          <Text variant="metadata" color="muted">
+          <Text variant="metadata" color="muted" numberOfLines={1}>
             {` · ${formatListDate(header.date)}`}
           </Text>
         </View>
         <HeaderMarks isOwn={header.isOwn} isFavourite={isFavourite} />
-        {props.isWatched && <Icon icon={EyeIcon} size={15} color="violet" weight="fill" />}
         {header.isFiltered && (
           <Icon icon={SpeakerSlashIcon} size={14} color="muted" weight="fill" />
         )}
@@ -80,7 +82,7 @@ const styles = StyleSheet.create({
   summary: { gap: 6, paddingTop: 12, paddingBottom: 10, paddingLeft: GUTTER, paddingRight: 14 },
   subjectLine: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
   subject: { flex: 1 },
-  badge: { minHeight: 22, justifyContent: 'center' },
+  badge: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 22 },
   senderLine: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 24 },
   sender: { flexDirection: 'row', flexShrink: 1 },
   senderName: { flexShrink: 1 },

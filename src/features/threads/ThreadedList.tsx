@@ -44,6 +44,8 @@ export function ThreadedList({
   const [menuHeaderId, setMenuHeaderId] = useState<number | null>(null);
   const menuItem = items.find(({ header }) => header.id === menuHeaderId);
   const closeMenu = () => setMenuHeaderId(null);
+  // A refresh can remove the row while its menu is open.
+  if (menuHeaderId !== null && !menuItem) closeMenu();
 
   // FlashList reports no end for an empty list, as when every loaded thread has been read.
   useEffect(() => {

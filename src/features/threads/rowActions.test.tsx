@@ -3,10 +3,11 @@ import {
   flushUpdates,
   pressButton,
   pressControl,
+  renderApp,
   renderThreadList,
 } from '../../../test/support/renderApp';
 import { createGroupContext } from '../../../test/support/testContext';
-import { setFavourite } from '../../database/headerFlags';
+import { setFavourite, setWatched } from '../../database/headerFlags';
 
 const ARTICLES = [
   { id: 'a' },
@@ -30,6 +31,25 @@ test('a long press opens a menu from which the thread can be watched', async () 
   await pressButton('Watch');
 
   expect(screen.getByRole('button', { name: /watched$/ })).toBeOnTheScreen();
+});
+
+test('a row in the list of watched threads names its group', async () => {
+  const context = await createGroupContext(ARTICLES);
+  await setWatched(context.database, (await context.getHeader('a')).id, true);
+  await renderApp(context, '/inbox');
+
+  await pressControl('tab', /^Watched/);
+
+  expect(screen.getByRole('button', { name: THREAD_ROW })).toHaveTextContent(/example\.test/);
+});
+
+test('Read as conversation opens the conversation of the thread', async () => {
+  const context = await createGroupContext(ARTICLES);
+  const app = await renderThreadList(context);
+
+  await runRowAction(THREAD_ROW, 'Read as conversation');
+
+  expect(app.getPathname()).toBe(`/conversation/${(await context.getHeader('a')).id}`);
 });
 
 test('Mark read marks the whole thread', async () => {
@@ -97,6 +117,14 @@ test('Show lists the filtered headers', async () => {
   await pressButton('Show 3 muted messages');
 
   expect(screen.getAllByRole('button', { name: /Subject a/ })).toHaveLength(3);
+});
+
+test('the empty list of filtered headers shows "No muted messages"', async () => {
+  const context = await createGroupContext(ARTICLES);
+
+  await renderApp(context, `/muted/${context.subscriptionId}`);
+
+  expect(screen.getByText('No muted messages')).toBeOnTheScreen();
 });
 
 test('a filtered favourite stays under Favourites', async () => {
