@@ -2,7 +2,7 @@ import type { IconProps } from 'phosphor-react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from './theme';
 
-/** The app's mark, with the props of an icon. */
+/** The paths of assets/mark.svg, with the props of an icon. */
 export function BobbinMark({ size, color }: IconProps) {
   const { colors } = useTheme();
   return (
