@@ -1,3 +1,5 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
 import { Provider } from 'react-redux';
 import { Screen } from '../../ui/Screen';
 import { ThemeProvider } from '../../ui/theme';
@@ -5,13 +7,19 @@ import { useAppFonts } from '../../ui/useAppFonts';
 import { AppProviders } from './AppProviders';
 import { StackLayout } from './StackLayout';
 import { StartupFailureScreen } from './StartupFailureScreen';
+import { SystemBars } from './SystemBars';
 import { useStartup } from './useStartup';
 
 export function RootLayout() {
   const areFontsReady = useAppFonts();
   const { startup, retryStartup } = useStartup();
+  const isReady = areFontsReady && startup.status !== 'starting';
 
-  if (!areFontsReady || startup.status === 'starting') {
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) {
     return (
       <ThemeProvider>
         <Screen />
@@ -22,6 +30,7 @@ export function RootLayout() {
     return (
       <ThemeProvider>
         <StartupFailureScreen failure={startup.failure} onRetry={retryStartup} />
+        <SystemBars />
       </ThemeProvider>
     );
   }
