@@ -50,7 +50,7 @@ function SenderButton({ header, isExpanded, onPress }: SenderButtonProps) {
           <HeaderMarks isOwn={header.isOwn} isFavourite={false} />
           <Icon icon={isExpanded ? CaretUpIcon : CaretDownIcon} size={12} color="muted" />
         </View>
-        <Text variant="metadata" color="muted">
+        <Text variant="metadata" color="muted" numberOfLines={isExpanded ? undefined : 2}>
           {metadata}
         </Text>
       </View>
