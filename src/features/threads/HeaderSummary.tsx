@@ -64,7 +64,7 @@ export function HeaderSummary(props: HeaderSummaryProps) {
             numberOfLines={1}
             style={styles.senderName}
           />
-          <Text variant="metadata" color="muted" numberOfLines={1}>
+          <Text variant="metadata" color="muted">
             {` · ${formatListDate(header.date)}`}
           </Text>
         </View>
