@@ -1,5 +1,5 @@
 import { Text as NativeText } from 'react-native';
-import { normalizeSearchText } from '../primitives/normalizeSearchText';
+import { findSearchMatch } from '../primitives/findSearchMatch';
 import { Text, type TextProps } from './Text';
 import { createStyles } from './theme';
 import { fontFamilies } from './tokens';
@@ -9,10 +9,9 @@ type HighlightedTextProps = Omit<TextProps, 'children'> & { text: string; search
 /** Shows `text` with the first match of `searchText` highlighted. */
 export function HighlightedText({ text, searchText = '', ...textProps }: HighlightedTextProps) {
   const styles = useStyles();
-  const pattern = normalizeSearchText(searchText.trim());
-  const startIndex = pattern === '' ? -1 : normalizeSearchText(text).indexOf(pattern);
-  if (startIndex === -1) return <Text {...textProps}>{text}</Text>;
-  const endIndex = startIndex + pattern.length;
+  const match = findSearchMatch(text, searchText);
+  if (!match) return <Text {...textProps}>{text}</Text>;
+  const { startIndex, endIndex } = match;
   return (
     <Text {...textProps}>
       {text.slice(0, startIndex)}

@@ -57,7 +57,9 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: 4,
     minHeight: 32,
     alignItems: 'center',
     justifyContent: 'center',
