@@ -57,12 +57,10 @@ export function markArticleNumbersRead(
   return setFlag(sql, 'is_read', true, includeCrossposts(selection));
 }
 
-/** Changes exactly `headerIds`, which is how a result of setReadState is undone. */
+/** Undoes a result of setReadState, also for crossposted copies that have inherited it since. */
 export function restoreUnreadState(sql: Sql, headerIds: number[]): Promise<number[]> {
-  return setFlag(sql, 'is_read', false, {
-    condition: `id IN ${JSON_LIST}`,
-    parameters: [JSON.stringify(headerIds)],
-  });
+  const selection = { condition: `id IN ${JSON_LIST}`, parameters: [JSON.stringify(headerIds)] };
+  return setFlag(sql, 'is_read', false, includeCrossposts(selection));
 }
 
 export function setFavourite(sql: Sql, headerId: number, isFavourite: boolean): Promise<number[]> {
