@@ -91,7 +91,7 @@ export const charsetPosts: DemoPost[] = [
   {
     id: 'formats.charsets',
     subject: 'Say hello in your own character set',
-    from: 'Ana',
+    from: 'Noor',
     minutesAgo: 320,
     body: `I am trying a new reader and UTF-8 is too easy. Please reply in
 whatever your part of Usenet used twenty years ago.`,
