@@ -12,6 +12,7 @@ import { useRunAction } from '../errors/useRunAction';
 import { changeReadState, toggleWatched } from '../headers/headerActions';
 import { describeUnreadCount, getSubjectLabel } from '../headers/headerLabels';
 import { useMarkRead } from '../headers/useMarkRead';
+import { useKillFileMenuItems } from '../killFile/useKillFileMenuItems';
 import { useGetIsWatchedQuery } from './conversationApi';
 
 interface ConversationHeaderProps {
@@ -23,6 +24,7 @@ interface ConversationHeaderProps {
 export function ConversationHeader({ rootHeader, headers }: ConversationHeaderProps) {
   const runAction = useRunAction();
   const markRead = useMarkRead();
+  const killFileItems = useKillFileMenuItems(rootHeader, ['thread']);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { data: isWatched = false } = useGetIsWatchedQuery(rootHeader.id);
   const unreadCount = headers.filter(({ isRead }) => !isRead).length;
@@ -63,6 +65,7 @@ export function ConversationHeader({ rootHeader, headers }: ConversationHeaderPr
           items={[
             { label: 'Mark thread read', icon: ChecksIcon, onPress: () => markRead(target) },
             { label: 'Mark thread unread', icon: EnvelopeSimpleIcon, onPress: markUnreadAndLeave },
+            ...killFileItems,
           ]}
         />
       )}

@@ -1,3 +1,4 @@
+import { useLayoutState } from '@shopify/flash-list';
 import { memo, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ArticleHeader } from '../../database/headers';
@@ -43,7 +44,13 @@ function PostContent({
   onSeen,
   onRetry,
 }: PostProps) {
-  const { content, error: readError } = useArticleContent(header);
+  const { content: storedContent, error: readError } = useArticleContent(header);
+  // Layout state makes the list move the following rows in the frame in which this one grows.
+  const [content, setContent] = useLayoutState(storedContent);
+  useEffect(() => {
+    if (storedContent) setContent(storedContent);
+  }, [storedContent, setContent]);
+
   const refusal =
     header.bodyState === 'missing'
       ? MISSING_BODY_FAILURE
@@ -107,5 +114,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
   },
   replyRow: { flexDirection: 'row' },
-  reply: { flex: 1, gap: 2, paddingTop: 4, paddingBottom: 10 },
+  reply: { flex: 1, gap: 4, paddingTop: 4, paddingBottom: 10 },
 });

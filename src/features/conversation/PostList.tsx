@@ -117,6 +117,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: GUTTER,
     borderRadius: radii.pill,
-    boxShadow: '0 4px 14px rgba(0, 0, 0, 0.3)',
+    boxShadow: '0 6px 16px rgba(0, 0, 0, 0.22)',
   },
 });

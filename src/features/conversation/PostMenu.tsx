@@ -8,10 +8,12 @@ import { SheetMenu } from '../../ui/SheetMenu';
 import { useRunAction } from '../errors/useRunAction';
 import { changeReadState, toggleFavourite } from '../headers/headerActions';
 import { getSenderLabel } from '../headers/headerLabels';
+import { useKillFileMenuItems } from '../killFile/useKillFileMenuItems';
 import { getMessageHref, openCompose } from '../shell/routes';
 
 export function PostMenu({ header, onClose }: { header: ArticleHeader; onClose(): void }) {
   const runAction = useRunAction();
+  const killFileItems = useKillFileMenuItems(header, ['sender']);
   const { id, isRead, isFavourite } = header;
   return (
     <SheetMenu
@@ -38,6 +40,7 @@ export function PostMenu({ header, onClose }: { header: ArticleHeader; onClose()
           icon: ArticleIcon,
           onPress: () => router.push(getMessageHref(id)),
         },
+        ...killFileItems,
       ]}
     />
   );

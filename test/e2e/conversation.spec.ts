@@ -1,0 +1,55 @@
+import type { FakeNntpServer } from '../fakes/FakeNntpServer';
+import { formatArticle } from '../fakes/formatArticle';
+import { expect, test } from './support/fixtures';
+import type { PreviewApp } from './support/PreviewApp';
+
+const POST_COUNT = 5;
+
+/** Each post is taller than the screen, so that only one at a time is seen. */
+function addThread(fakeServer: FakeNntpServer): void {
+  for (let postNumber = 1; postNumber <= POST_COUNT; postNumber++) {
+    fakeServer.spool.addArticle(
+      formatArticle({
+        id: `log${postNumber}`,
+        references: postNumber === 1 ? [] : ['log1'],
+        group: 'sci.astro.amateur',
+        subject: 'Observing log',
+        date: Date.now() - (POST_COUNT - postNumber) * 1000,
+        body: `Night ${postNumber}.\n\n${'Cloud\n'.repeat(30)}`,
+      }),
+    );
+  }
+}
+
+async function openConversation(app: PreviewApp): Promise<void> {
+  await app.longPressElement(app.getButton(/^Observing log/));
+  await app.tapButtons('Read as conversation');
+}
+
+function waitForReadCount(app: PreviewApp, readCount: number): Promise<void> {
+  return expect(app.getText(`messages · ${POST_COUNT - readCount} unread`)).toBeVisible();
+}
+
+test.beforeEach(async ({ app, fakeServer }) => {
+  addThread(fakeServer);
+  await app.launchApp();
+  await app.tapButtons(/^Example News/, /^sci\.astro\.amateur/);
+  await openConversation(app);
+  await waitForReadCount(app, 1);
+});
+
+test('Next unread scrolls to the next post, which becomes read', async ({ app }) => {
+  await app.tapButtons('Next unread');
+
+  await waitForReadCount(app, 2);
+  await expect(app.getText('Night 2.')).toBeInViewport();
+});
+
+test('a conversation reopens at its first unread post', async ({ app }) => {
+  await app.tapButtons('Back');
+
+  await openConversation(app);
+
+  await waitForReadCount(app, 2);
+  await expect(app.getText('Night 2.')).toBeInViewport();
+});
