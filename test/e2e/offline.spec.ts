@@ -64,7 +64,13 @@ test('a downloaded group is readable after the server stops and the app restarts
 test('removing old read messages gives their space back', async ({ app, fakeServer }) => {
   const body = `${'x'.repeat(1023)}\n`.repeat(LARGE_BODY_KILOBYTES);
   fakeServer.spool.addArticle(
-    formatArticle({ id: 'large', group: 'comp.risks', date: Date.UTC(2020, 0, 1), body }),
+    formatArticle({
+      id: 'large',
+      from: 'Bo <bo@example.org>',
+      group: 'comp.risks',
+      date: Date.UTC(2020, 0, 1),
+      body,
+    }),
   );
   await app.launchApp();
   await app.tapButtons(/^Example News/, 'Options for comp.risks', 'Download for offline', 'OK');
