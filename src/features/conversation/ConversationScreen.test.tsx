@@ -17,8 +17,9 @@ function createThreadContext(replyFields?: Partial<ArticleFields>) {
 }
 
 async function renderConversation(context: ServerContext, articleId = 'a1') {
-  await renderApp(context, `/conversation/${(await context.getHeader(articleId)).id}`);
+  const app = await renderApp(context, `/conversation/${(await context.getHeader(articleId)).id}`);
   await flushUpdates();
+  return app;
 }
 
 async function chooseReplyOption(label: string) {
@@ -59,11 +60,11 @@ describe('content', () => {
 
   test('a very long post continues in Message', async () => {
     const context = await createThreadContext({ body: 'count += 1;\n'.repeat(1000) });
-    await renderConversation(context);
+    const app = await renderConversation(context);
 
     await pressButton('Read 880 more lines');
 
-    expect(screen).toHavePathname(`/message/${(await context.getHeader('a2')).id}`);
+    expect(app.getPathname()).toBe(`/message/${(await context.getHeader('a2')).id}`);
   });
 
   test('a filtered post is left out and its reply stays', async () => {
@@ -208,12 +209,12 @@ describe('actions', () => {
 
   test('Reply opens Compose for that post', async () => {
     const context = await createThreadContext();
-    await renderConversation(context);
+    const app = await renderConversation(context);
 
     await chooseReplyOption('Reply');
 
     const { id } = await context.getHeader('a2');
-    expect(screen).toHavePathnameWithParams(`/compose?parentHeaderId=${id}`);
+    expect(app.getPathnameWithParams()).toBe(`/compose?parentHeaderId=${id}`);
   });
 
   test('Watch becomes Stop watching', async () => {
