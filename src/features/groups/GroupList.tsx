@@ -1,14 +1,12 @@
 import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
 import { HashIcon } from 'phosphor-react-native/src/icons/Hash';
 import { useState } from 'react';
-import { getEffectiveCharset, type Subscription } from '../../database/subscriptions';
+import type { Subscription } from '../../database/subscriptions';
 import { Button } from '../../ui/Button';
 import { RowCardItem } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
-import { selectGroupCharset } from '../charset/charsetActions';
-import { CharsetSheet } from '../charset/CharsetSheet';
-import { useRunAction } from '../errors/useRunAction';
+import { GroupCharsetSheet } from '../charset/GroupCharsetSheet';
 import { openGroupBrowser } from '../shell/routes';
 import { GroupMenu } from './GroupMenu';
 import { GroupRow } from './GroupRow';
@@ -22,7 +20,6 @@ interface GroupListProps {
 }
 
 export function GroupList({ serverId, subscriptions, onRefresh }: GroupListProps) {
-  const runAction = useRunAction();
   const [sheet, setSheet] = useState<{ kind: 'menu' | 'charset'; subscription: Subscription }>();
   const closeSheet = () => setSheet(undefined);
   return (
@@ -63,12 +60,7 @@ export function GroupList({ serverId, subscriptions, onRefresh }: GroupListProps
         />
       )}
       {sheet?.kind === 'charset' && (
-        <CharsetSheet
-          subtitle={`For messages in ${sheet.subscription.name} that do not name their own`}
-          selectedCharset={getEffectiveCharset(sheet.subscription)}
-          onSelect={(charset) => runAction(selectGroupCharset(sheet.subscription, charset))}
-          onClose={closeSheet}
-        />
+        <GroupCharsetSheet subscription={sheet.subscription} onClose={closeSheet} />
       )}
     </>
   );
