@@ -88,7 +88,9 @@ export async function postDraft(services: Services, draftId: string): Promise<vo
     await deliverArticle(services, draft, await createOutgoingArticle(services, draft, messageId));
     await markDraftSent(database, draftId, messageId);
   } catch (error) {
-    await database.runTransaction((sql) => recordFailure(sql, draft, convertToFailure(error)));
+    await database.runTransactionWithRetry((sql) =>
+      recordFailure(sql, draft, convertToFailure(error)),
+    );
     throw error;
   }
   // A leftover file must not make a posted article look unsent. It is deleted with its server.

@@ -45,7 +45,10 @@ export function ComposeForm({ composition, server }: { composition: Composition;
     hasPosterFields,
     isModerated,
   });
-  const [submitForm] = useSingleFlight(form.handleSubmit(sendValues));
+  const [submitForm] = useSingleFlight(() => {
+    imageControl.clearRefusal();
+    return form.handleSubmit(sendValues)();
+  });
   const { status } = sendState;
   const isReadOnly = status === 'sending' || status === 'sent';
   const hasUnsentText = status === 'failed' || (status === 'editing' && isStored);

@@ -11,10 +11,11 @@ export function useDraftImage(control: Control<ComposeValues>, draft: DraftKey) 
   const runAction = useRunAction();
   const { field } = useController({ control, name: 'image' });
   const [refusal, setRefusal] = useState<ImageRefusal | null>(null);
+  const clearRefusal = () => setRefusal(null);
 
   // Android may destroy the activity behind the picker; useAutosave has stored the text by then.
   const [pickImage, isPicking] = useSingleFlight(async () => {
-    setRefusal(null);
+    clearRefusal();
     const result = await runAction((_dispatch, _getState, { adapters }) =>
       pickDraftImage(adapters, draft),
     );
@@ -28,7 +29,7 @@ export function useDraftImage(control: Control<ComposeValues>, draft: DraftKey) 
     await runAction((_dispatch, _getState, { adapters }) => deleteDraftImage(adapters, draft));
   }
 
-  return { image: field.value, refusal, isPicking, pickImage, removeImage };
+  return { image: field.value, refusal, isPicking, pickImage, removeImage, clearRefusal };
 }
 
 export type DraftImageControl = ReturnType<typeof useDraftImage>;

@@ -1,5 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
 import type { DraftContent } from '../../database/drafts';
 import { useShowDialog } from '../../ui/Dialog';
 import { discardDraft, saveDraft } from '../drafts/draftActions';
@@ -10,8 +11,9 @@ export function useLeaveConfirmation(hasUnsentText: boolean, getDraft: () => Dra
   const navigation = useNavigation();
   const showDialog = useShowDialog();
   const runAction = useRunAction();
+  const isConfirmingRef = useRef(false);
 
-  usePreventRemove(hasUnsentText, async ({ data }) => {
+  async function confirmLeaving(leaveScreen: () => void): Promise<void> {
     const choice = await showDialog({
       title: 'Keep this draft?',
       message: 'Your message has not been sent. Drafts wait for you on the Servers screen.',
@@ -19,13 +21,21 @@ export function useLeaveConfirmation(hasUnsentText: boolean, getDraft: () => Dra
     });
     if (choice === 'Discard') {
       await runAction(discardDraft(getDraft()));
-      navigation.dispatch(data.action);
+      leaveScreen();
     } else if (choice === 'Keep draft') {
       // The screen stays open when the draft cannot be stored, as on a full disk.
       await runAction(async (dispatch) => {
         await dispatch(saveDraft(getDraft()));
-        navigation.dispatch(data.action);
+        leaveScreen();
       });
     }
+  }
+
+  usePreventRemove(hasUnsentText, async ({ data }) => {
+    // A second back action during the write would leave its dialog over the previous screen.
+    if (isConfirmingRef.current) return;
+    isConfirmingRef.current = true;
+    await confirmLeaving(() => navigation.dispatch(data.action));
+    isConfirmingRef.current = false;
   });
 }
