@@ -5,7 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { useAppSelector } from '../../store/hooks';
 import { DialogProvider } from '../../ui/Dialog';
-import { ThemeProvider, useTheme } from '../../ui/theme';
+import { ThemeProvider } from '../../ui/theme';
 import { ToastHost } from '../../ui/Toast';
 import { ErrorBoundary } from '../errors/ErrorBoundary';
 import { RenderFailureScreen } from './RenderFailureScreen';
