@@ -1,9 +1,9 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
-import { imageLibrary } from '../../src/adapters/phone/imageLibrary';
 import { openSqliteConnection } from '../../src/adapters/phone/openSqliteConnection';
 import type { Adapters } from '../../src/adapters/types';
 import { addDemoServer } from './addDemoServer';
 import { browserSharing, createBrowserNetworkMonitor, pickBrowserDocument } from './browserDevices';
+import { browserImageLibrary } from './browserImageLibrary';
 import { createCacheFileStore, createLocalStore, deleteBrowserStorage } from './browserStorage';
 import { IframeHtmlView } from './IframeHtmlView';
 import { openBridgeSocket } from './openBridgeSocket';
@@ -44,7 +44,7 @@ export function createPreviewAdapters(): Adapters {
     documentFiles: createCacheFileStore(`${profile.name}.documents`),
     cacheFiles: createCacheFileStore(`${profile.name}.cache`),
     network: createBrowserNetworkMonitor(),
-    imageLibrary,
+    imageLibrary: browserImageLibrary,
     pickDocument: pickBrowserDocument,
     sharing: browserSharing,
     HtmlView: IframeHtmlView,
