@@ -1,10 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/findChromium';
 import { PREVIEW_PORT } from './dev/ports';
+import type { ScreenshotOptions } from './test/screenshots/support/fixtures';
+import { LARGE_TEXT_SCALE } from './test/screenshots/support/variants';
 
 const baseURL = `http://localhost:${PREVIEW_PORT}`;
 
-export default defineConfig({
+export default defineConfig<ScreenshotOptions>({
   // The first page load waits for Metro to bundle the preview.
   timeout: 240_000,
   expect: { timeout: 20_000 },
@@ -24,6 +26,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots' },
+    { name: 'large-text', testDir: 'test/screenshots', use: { textScale: LARGE_TEXT_SCALE } },
   ],
   webServer: {
     command: 'npm run dev',

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { CDPSession, Locator, Page } from '@playwright/test';
 
 const LAUNCH_TIMEOUT_MS = 45_000;
 const SWIPE_STEP_COUNT = 10;
@@ -6,7 +6,11 @@ const LONG_PRESS_MS = 900;
 
 /** Operates the preview as a finger would. */
 export class PreviewApp {
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    /** Shared, because on navigation a second session resets the emulated safe area. */
+    readonly session: CDPSession,
+  ) {}
 
   /** Starts with the demo server added, or as a fresh install. */
   async launchApp(profile: 'demo' | 'empty' = 'demo'): Promise<void> {
@@ -68,7 +72,7 @@ export class PreviewApp {
     const box = await element.boundingBox();
     if (!box) throw new Error(`Element ${element} has no bounding box`);
     const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
-    const session = await this.page.context().newCDPSession(this.page);
+    const { session } = this;
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
     return {
       moveBy: (offsetX: number, offsetY: number) =>

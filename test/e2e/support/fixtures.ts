@@ -39,7 +39,7 @@ export const test = baseTest.extend<Fixtures>({
       fromPort: DEMO_SERVER_PORT,
       toPort: listener.port,
     });
-    await provideFixture(new PreviewApp(page));
+    await provideFixture(new PreviewApp(page, await page.context().newCDPSession(page)));
     baseTest.expect(pageErrors).toEqual([]);
   },
 });
