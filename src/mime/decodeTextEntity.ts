@@ -1,4 +1,5 @@
 import type { ByteString } from '../primitives/byteString';
+import { splitIntoSlices } from '../primitives/splitIntoSlices';
 import { decodeText } from './charset';
 import { findCodec } from './charsetLabels';
 import type { EmbeddedFile } from './embeddedFile';
@@ -9,8 +10,14 @@ import type { PartCounter } from './PartCounter';
 import type { TextSection } from './textSections';
 import { decodeTransferEncoding } from './transferEncoding';
 
+function convertToLineFeeds(text: string, lineEnd: string): string {
+  return splitIntoSlices(text, lineEnd)
+    .map((slice) => slice.split(lineEnd).join('\n'))
+    .join('\n');
+}
+
 function decodeLines(bytes: ByteString, charset: string): string {
-  return decodeText(bytes, charset).replaceAll('\r\n', '\n').replaceAll('\r', '\n');
+  return convertToLineFeeds(convertToLineFeeds(decodeText(bytes, charset), '\r\n'), '\r');
 }
 
 function applyTextFormat(text: string, { parameters }: Entity): string {

@@ -1,3 +1,5 @@
+import { splitIntoSlices } from '../primitives/splitIntoSlices';
+
 const SIGNATURE_SEPARATOR = '-- ';
 
 interface FlowedLine {
@@ -32,14 +34,24 @@ function isSoftBreak(previous: FlowedLine, next: FlowedLine): boolean {
   );
 }
 
+/** Returns the text that precedes the content of `line`, starting at that of `previous`. */
+function joinLine(previous: FlowedLine | undefined, line: FlowedLine, deletesSpace: boolean) {
+  if (!previous) return line.prefix;
+  if (!isSoftBreak(previous, line)) return `${previous.content}\n${line.prefix}`;
+  return deletesSpace ? previous.content.slice(0, -1) : previous.content;
+}
+
 /** Joins format=flowed text (RFC 3676) with LF line ends. `deletesSpace` is DelSp=yes. */
 export function joinFlowedLines(text: string, deletesSpace: boolean): string {
-  const lines = text.split('\n').map(parseLine);
-  const pieces = lines.map((line, index) => {
-    const nextLine = lines[index + 1];
-    if (!nextLine) return line.content;
-    if (!isSoftBreak(line, nextLine)) return `${line.content}\n${nextLine.prefix}`;
-    return deletesSpace ? line.content.slice(0, -1) : line.content;
-  });
-  return (lines[0]?.prefix ?? '') + pieces.join('');
+  const pieces: string[] = [];
+  let lastLine: FlowedLine | undefined;
+  for (const slice of splitIntoSlices(text, '\n')) {
+    const lines = slice.split('\n').map(parseLine);
+    const joinedLines = lines.map((line, index) =>
+      joinLine(lines[index - 1] ?? lastLine, line, deletesSpace),
+    );
+    pieces.push(joinedLines.join(''));
+    lastLine = lines.at(-1);
+  }
+  return pieces.join('') + (lastLine?.content ?? '');
 }

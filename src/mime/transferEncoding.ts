@@ -1,4 +1,5 @@
 import type { ByteString } from '../primitives/byteString';
+import { splitIntoSlices } from '../primitives/splitIntoSlices';
 
 export interface DecodedBody {
   bytes: ByteString;
@@ -83,11 +84,19 @@ export function decodeQuotedPrintable(encoded: ByteString): ByteString {
   );
 }
 
+function decodeQuotedPrintableBody(body: ByteString): ByteString {
+  const slices = splitIntoSlices(body, '\n');
+  // The LF after a slice may belong to a soft line break.
+  return slices
+    .map((slice, index) => decodeQuotedPrintable(index < slices.length - 1 ? `${slice}\n` : slice))
+    .join('');
+}
+
 /** `encoding` is in lower case. An unknown one leaves `body` as it is and marks it damaged. */
 export function decodeTransferEncoding(body: ByteString, encoding: string): DecodedBody {
   if (encoding === 'base64') return decodeBase64Body(body);
   if (encoding === 'quoted-printable') {
-    return { bytes: decodeQuotedPrintable(body), isDamaged: false };
+    return { bytes: decodeQuotedPrintableBody(body), isDamaged: false };
   }
   return { bytes: body, isDamaged: !IDENTITY_ENCODING.test(encoding) };
 }

@@ -6,10 +6,14 @@ export function mergeRanges(ranges: NumberRange[]): NumberRange[] {
     .filter(({ low, high }) => low <= high)
     .sort((first, second) => first.low - second.low);
   const mergedRanges: NumberRange[] = [];
-  for (const { low, high } of sortedRanges) {
+  for (const range of sortedRanges) {
     const lastRange = mergedRanges.at(-1);
-    if (lastRange && low <= lastRange.high + 1) lastRange.high = Math.max(lastRange.high, high);
-    else mergedRanges.push({ low, high });
+    if (!lastRange || range.low > lastRange.high + 1) {
+      // Not copied, because a .newsrc can hold millions of ranges.
+      mergedRanges.push(range);
+    } else if (range.high > lastRange.high) {
+      mergedRanges[mergedRanges.length - 1] = { low: lastRange.low, high: range.high };
+    }
   }
   return mergedRanges;
 }

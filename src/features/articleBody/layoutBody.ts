@@ -1,3 +1,4 @@
+import { splitIntoSlices } from '../../primitives/splitIntoSlices';
 import type { TextBlock } from './bodyBlock';
 import { expandTabs, getCommonIndent, parseLine, parseUnquotedLine } from './bodyLine';
 import { isAttribution } from './isAttribution';
@@ -18,6 +19,8 @@ const SIGNATURE_SEPARATOR = '-- ';
 /** Fewer lines that start with ">" in a signature are part of a drawing. */
 const MIN_TRAILING_QUOTE_LINE_COUNT = 3;
 const NOMINAL_LINE_LENGTH = 74;
+/** Longer text keeps its original layout, because parsing holds several objects per line. */
+const MAX_PARSED_LINE_COUNT = 250_000;
 
 /** Counts the lines that `text` takes when it is hard-wrapped. */
 export function countWrappedLines(text: string): number {
@@ -69,8 +72,11 @@ function formatLines({ lines, isFixedWidth }: Section, isReflowEnabled: boolean)
   return lines.map(({ indent, text }) => text && ' '.repeat(indent - commonIndent) + text);
 }
 
-function layoutOriginal(rawLines: string[]): TextBlock[] {
-  return splitIntoChunks(rawLines.map(expandTabs), true).map((text, index) => ({
+function layoutOriginal(bodyText: string): TextBlock[] {
+  const chunks = splitIntoSlices(bodyText, '\n').flatMap((slice) =>
+    splitIntoChunks(slice.split('\n').map(expandTabs), true),
+  );
+  return chunks.map((text, index) => ({
     key: `original-${index}`,
     kind: 'text',
     text,
@@ -88,8 +94,11 @@ export function layoutBody(
   { isOriginal = false, isReflowEnabled = true }: LayoutOptions = {},
 ): TextBlock[] {
   if (bodyText.trim() === '') return [];
-  if (isOriginal) return layoutOriginal(bodyText.trimEnd().split('\n'));
-  const sections = parseBody(bodyText.split('\n'));
+  const rawLines = bodyText.split('\n', MAX_PARSED_LINE_COUNT + 1);
+  if (isOriginal || rawLines.length > MAX_PARSED_LINE_COUNT) {
+    return layoutOriginal(bodyText.trimEnd());
+  }
+  const sections = parseBody(rawLines);
   return sections.flatMap((section, sectionIndex) => {
     const { kind, isFixedWidth, quoteDepth } = section;
     const previousSection = sections[sectionIndex - 1];

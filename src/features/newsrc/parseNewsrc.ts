@@ -1,5 +1,6 @@
 import type { NumberRange } from '../../primitives/numberRange';
 import { mergeRanges } from '../../primitives/rangeSets';
+import { splitIntoSlices } from '../../primitives/splitIntoSlices';
 import type { NewsrcEntry } from '../../sync/newsrcEntries';
 
 // The UTF-8 byte order mark, decoded or as bytes.
@@ -30,16 +31,21 @@ function parseRange(text: string): NumberRange | null {
   return Number.isSafeInteger(high) && high >= low - 1 ? { low: Math.max(low, 1), high } : null;
 }
 
-/** Returns null when `line` is not a group line. The ranges are in file order. */
+/** Returns the merged ranges, or null when `text` has an invalid one. */
+function parseRangeList(text: string): NumberRange[] | null {
+  const ranges = text
+    .split(',')
+    .map((item) => item.trim())
+    .filter((item) => item !== '')
+    .map(parseRange);
+  return ranges.every((range) => range !== null) ? mergeRanges(ranges) : null;
+}
+
+/** Returns null when `line` is not a group line. The ranges may overlap. */
 function parseGroupLine(line: string): NewsrcEntry | null {
   const [prefix, name, mark] = GROUP_PREFIX.exec(line) ?? [];
   if (!prefix || !name) return null;
-  const readRanges = line
-    .slice(prefix.length)
-    .split(',')
-    .map((text) => text.trim())
-    .filter((text) => text !== '')
-    .map(parseRange);
+  const readRanges = splitIntoSlices(line.slice(prefix.length), ',').flatMap(parseRangeList);
   if (!readRanges.every((range) => range !== null)) return null;
   return { name, isSubscribed: mark === ':', readRanges };
 }
