@@ -7,6 +7,8 @@ import { NntpSession, type Credentials, type PipelineRequest } from './NntpSessi
 export const IDLE_TIMEOUT_MS = 120_000;
 
 const NETWORK_ERROR_CODES: ErrorCode[] = ['unreachable', 'noGreeting', 'timeout', 'connectionLost'];
+// These also fail the queued operations, each of which would repeat the login or the timeout.
+const SHARED_ERROR_CODES: ErrorCode[] = ['authFailed', 'unreachable', 'noGreeting', 'timeout'];
 
 export interface ConnectionSettings {
   endpoint: Endpoint;
@@ -24,11 +26,17 @@ export interface NntpClientOptions {
 
 type Operation<Result> = (session: NntpSession) => Promise<Result>;
 
+function createCancelledError(): AppError {
+  return new AppError('cancelled', 'Operation cancelled');
+}
+
 /** Runs operations one at a time on a connection that it opens on demand and reuses. */
 export class NntpClient {
   /** Becomes XOVER once the server has rejected OVER. */
   overviewCommand: 'OVER' | 'XOVER' = 'OVER';
   private readonly queue = new TaskQueue();
+  /** The `reject` function of each operation that has not started. */
+  private readonly queuedRejections = new Set<(error: unknown) => void>();
   private session: NntpSession | null = null;
   private idleTimer: ReturnType<typeof setTimeout> | undefined;
   private isDisposed = false;
@@ -37,40 +45,48 @@ export class NntpClient {
 
   /** After a network error, `operation` runs once more on a new connection. */
   runOperation<Result>(operation: Operation<Result>, signal?: AbortSignal): Promise<Result> {
-    return this.queue.enqueueTask(async () => {
-      clearTimeout(this.idleTimer);
-      signal?.addEventListener('abort', this.closeConnection);
-      // A server that has timed out an idle connection may answer the next command with 400.
-      const retriedCodes: ErrorCode[] = this.getOpenSession()
-        ? [...NETWORK_ERROR_CODES, 'serviceUnavailable']
-        : NETWORK_ERROR_CODES;
-      try {
-        return await this.attemptOperation(operation, signal);
-      } catch (error) {
-        if (!hasErrorCode(error, ...retriedCodes)) throw error;
-        return await this.attemptOperation(operation, signal);
-      } finally {
-        signal?.removeEventListener('abort', this.closeConnection);
-        if (this.session) this.idleTimer = setTimeout(this.closeConnection, IDLE_TIMEOUT_MS);
-      }
+    if (signal?.aborted) return Promise.reject(createCancelledError());
+    return new Promise((resolve, reject) => {
+      const cancelQueuedOperation = () => {
+        this.queuedRejections.delete(reject);
+        reject(createCancelledError());
+      };
+      this.queuedRejections.add(reject);
+      signal?.addEventListener('abort', cancelQueuedOperation);
+      void this.queue.enqueueTask(async () => {
+        signal?.removeEventListener('abort', cancelQueuedOperation);
+        const wasQueued = this.queuedRejections.delete(reject);
+        if (wasQueued) await this.executeOperation(operation, signal).then(resolve, reject);
+      });
     });
   }
 
   /** Pipelines `requests`. After a reconnect, only the unanswered ones are resent. */
   async runPipeline(requests: PipelineRequest[], signal?: AbortSignal): Promise<void> {
-    if (requests.length === 0) return;
     const unansweredRequests = new Set(requests);
     const trackRequest = (request: PipelineRequest): PipelineRequest => ({
       ...request,
-      onResponse: (response) => {
+      onResponse: async (response) => {
+        this.assertNotCancelled();
+        await request.onResponse(response);
         unansweredRequests.delete(request);
-        return request.onResponse(response);
       },
     });
-    await this.runOperation(
-      (session) => session.sendPipeline([...unansweredRequests].map(trackRequest)),
-      signal,
-    );
+    while (unansweredRequests.size > 0) {
+      const requestCount = unansweredRequests.size;
+      try {
+        await this.runOperation(
+          (session) => session.sendPipeline([...unansweredRequests].map(trackRequest)),
+          signal,
+        );
+      } catch (error) {
+        // A size limit closes the connection. The remaining requests continue on a new one.
+        const hasProgressed = unansweredRequests.size < requestCount;
+        if (!hasErrorCode(error, 'limitExceeded') || !hasProgressed) throw error;
+      }
+      // After `dispose`, the responses may describe a host that the server no longer uses.
+      this.assertNotCancelled();
+    }
   }
 
   /** Closes the connection after the queued operations. The next operation reconnects. */
@@ -78,10 +94,11 @@ export class NntpClient {
     return this.queue.enqueueTask(async () => this.closeConnection());
   }
 
-  /** Cancels the running operation and every later one. */
-  dispose(): void {
+  /** Cancels the running operation and every later one. Resolves when none is running. */
+  dispose(): Promise<void> {
     this.isDisposed = true;
     this.closeConnection();
+    return this.closeWhenIdle();
   }
 
   private readonly closeConnection = (): void => {
@@ -92,6 +109,32 @@ export class NntpClient {
 
   private getOpenSession(): NntpSession | null {
     return this.session?.connection.isClosed ? null : this.session;
+  }
+
+  private async executeOperation<Result>(operation: Operation<Result>, signal?: AbortSignal) {
+    clearTimeout(this.idleTimer);
+    signal?.addEventListener('abort', this.closeConnection);
+    // A server that has timed out an idle connection may answer the next command with 400.
+    const retriedCodes: ErrorCode[] = this.getOpenSession()
+      ? [...NETWORK_ERROR_CODES, 'serviceUnavailable']
+      : NETWORK_ERROR_CODES;
+    try {
+      return await this.attemptOperation(operation, signal).catch((error: unknown) => {
+        if (!hasErrorCode(error, ...retriedCodes)) throw error;
+        return this.attemptOperation(operation, signal);
+      });
+    } catch (error) {
+      if (hasErrorCode(error, ...SHARED_ERROR_CODES)) this.rejectQueuedOperations(error);
+      throw error;
+    } finally {
+      signal?.removeEventListener('abort', this.closeConnection);
+      if (this.session) this.idleTimer = setTimeout(this.closeConnection, IDLE_TIMEOUT_MS);
+    }
+  }
+
+  private rejectQueuedOperations(error: unknown): void {
+    for (const reject of this.queuedRejections) reject(error);
+    this.queuedRejections.clear();
   }
 
   private async attemptOperation<Result>(operation: Operation<Result>, signal?: AbortSignal) {
@@ -120,7 +163,7 @@ export class NntpClient {
   }
 
   private assertNotCancelled(signal?: AbortSignal): void {
-    if (this.isDisposed || signal?.aborted) throw new AppError('cancelled', 'Operation cancelled');
+    if (this.isDisposed || signal?.aborted) throw createCancelledError();
   }
 
   private assertOnline(): void {

@@ -2,13 +2,15 @@ import type { Endpoint, OpenSocket, Socket } from '../adapters/types';
 import { AppError } from '../primitives/AppError';
 import type { ByteString } from '../primitives/byteString';
 import { createConnectError } from './createConnectError';
-import { createResponseError, ResponseCode, type Response } from './response';
+import { createResponseError, ResponseCode, splitSegment, type Response } from './response';
 import { ResponseParser } from './ResponseParser';
 
 export const CONNECT_TIMEOUT_MS = 15_000;
 export const COMMAND_TIMEOUT_MS = 30_000;
 // Each written chunk restarts the command timeout, so a slow upload does not time out.
 const WRITE_CHUNK_BYTES = 32 * 1024;
+// The text of these responses is parsed, and may contain a short password by chance.
+const UNREDACTED_CODES: number[] = [ResponseCode.groupSelected, ResponseCode.articleExists];
 
 export type LinesListener = (lines: ByteString[]) => void;
 
@@ -26,6 +28,7 @@ export class NntpConnection {
   private readonly pendingResponses: PendingResponse[] = [];
   private state: 'connecting' | 'awaitingGreeting' | 'open' | 'closed' = 'connecting';
   private closeError: unknown;
+  private secret: ByteString = '';
   private timer: ReturnType<typeof setTimeout>;
 
   constructor(
@@ -40,14 +43,16 @@ export class NntpConnection {
       onClose: (errorMessage) => this.close(this.createSocketError(errorMessage)),
     });
     this.greeting = this.readResponse();
-    this.timer = setTimeout(
-      () => this.close(this.createSocketError(`no data within ${CONNECT_TIMEOUT_MS} ms`)),
-      CONNECT_TIMEOUT_MS,
-    );
+    this.timer = setTimeout(() => this.close(this.createConnectTimeoutError()), CONNECT_TIMEOUT_MS);
   }
 
   get isClosed(): boolean {
     return this.state === 'closed';
+  }
+
+  /** Masks `secret` in later status lines, because some servers echo a rejected command. */
+  redactSecret(secret: ByteString): void {
+    this.secret = secret;
   }
 
   writeData(data: ByteString): void {
@@ -81,7 +86,7 @@ export class NntpConnection {
     try {
       this.parser.parseChunk(chunk);
       const onLines = this.pendingResponses[0]?.onLines;
-      if (onLines) onLines(this.parser.takeBlockLines());
+      if (onLines) onLines(this.parser.takeSegments().flatMap(splitSegment));
       this.restartCommandTimer();
     } catch (error) {
       this.close(error);
@@ -89,12 +94,16 @@ export class NntpConnection {
   }
 
   private handleResponse(response: Response): void {
+    if (this.secret && !UNREDACTED_CODES.includes(response.code)) {
+      response.text = response.text.replaceAll(this.secret, '***');
+    }
     const pendingResponse = this.pendingResponses[0];
     // After 400 the server closes the connection (RFC 3977, section 3.2.1).
     if (!pendingResponse || response.code === ResponseCode.serviceUnavailable) {
       throw createResponseError(response);
     }
-    if (pendingResponse.onLines) pendingResponse.onLines(response.lines.splice(0));
+    const { onLines } = pendingResponse;
+    if (onLines) onLines(response.segments.splice(0).flatMap(splitSegment));
     if (this.isClosed) return;
     this.state = 'open';
     this.pendingResponses.shift();
@@ -109,6 +118,11 @@ export class NntpConnection {
       () => this.close(new AppError('timeout', `No data within ${COMMAND_TIMEOUT_MS} ms`)),
       COMMAND_TIMEOUT_MS,
     );
+  }
+
+  private createConnectTimeoutError(): AppError {
+    const error = this.createSocketError(`no greeting within ${CONNECT_TIMEOUT_MS} ms`);
+    return error.code === 'connectionLost' ? new AppError('unreachable', error.message) : error;
   }
 
   private createSocketError(errorMessage = 'end of stream'): AppError {

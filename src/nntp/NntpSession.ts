@@ -1,7 +1,11 @@
 import { AppError } from '../primitives/AppError';
 import type { ByteString } from '../primitives/byteString';
+import { MAX_ARTICLE_BYTES } from '../primitives/limits';
 import type { LinesListener, NntpConnection } from './NntpConnection';
 import { createResponseError, ResponseCode, type Response } from './response';
+
+// A socket cannot be paused, so it is closed when this much data waits for its handlers.
+const MAX_BACKLOG_BYTES = 3 * MAX_ARTICLE_BYTES;
 
 export interface Credentials {
   username: ByteString;
@@ -89,13 +93,12 @@ export class NntpSession {
     // 502 means that the earlier authentication still holds (RFC 4643, section 2.2).
     if (this.isAuthenticated && response.code === ResponseCode.accessDenied) return;
     if (response.code === ResponseCode.passwordRequired) {
+      this.connection.redactSecret(password);
       response = await this.exchangeCommand(`AUTHINFO PASS ${password}`);
     }
     if (response.code === ResponseCode.encryptionRequired) throw createResponseError(response);
     if (response.code !== ResponseCode.authAccepted) {
-      // Some servers echo the rejected command.
-      const text = response.text.includes(password) ? '' : response.text;
-      throw createResponseError({ ...response, text }, 'authFailed');
+      throw createResponseError(response, 'authFailed');
     }
     this.isAuthenticated = true;
   }
@@ -110,13 +113,27 @@ export class NntpSession {
     handleResponse: (request: PipelineRequest, response: Response) => Promise<void>,
   ): Promise<void> {
     this.connection.writeData(requests.map(formatRequest).join(''));
-    const exchanges = requests.map((request) => ({
-      request,
-      response: this.readRequestResponse(request),
-    }));
-    // A closed connection rejects every response; the loop below reports the first rejection.
-    for (const { response } of exchanges) response.catch(() => undefined);
-    for (const { request, response } of exchanges) await handleResponse(request, await response);
+    let backlogByteCount = 0;
+    const exchanges = new Set(
+      requests.map(async (request) => {
+        const response = await this.readRequestResponse(request);
+        backlogByteCount += response.byteCount;
+        if (backlogByteCount > MAX_BACKLOG_BYTES) {
+          const message = `Unhandled responses exceed ${MAX_BACKLOG_BYTES} bytes`;
+          this.connection.close(new AppError('limitExceeded', message));
+        }
+        return { request, response };
+      }),
+    );
+    // A closed connection rejects every exchange; the loop below reports the first rejection.
+    for (const exchange of exchanges) exchange.catch(() => undefined);
+    for (const exchange of exchanges) {
+      // Lets the garbage collector free each response once it is handled.
+      exchanges.delete(exchange);
+      const { request, response } = await exchange;
+      await handleResponse(request, response);
+      backlogByteCount -= response.byteCount;
+    }
   }
 
   private async readRequestResponse({ groupName }: PipelineRequest): Promise<Response> {

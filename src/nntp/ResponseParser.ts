@@ -1,41 +1,53 @@
 import { AppError } from '../primitives/AppError';
 import type { ByteString } from '../primitives/byteString';
-import { MAX_ARTICLE_BYTES, MAX_LINE_BYTES } from '../primitives/limits';
+import { MAX_ARTICLE_BYTES, MAX_GROUP_COUNT, MAX_LINE_BYTES } from '../primitives/limits';
 import { ResponseCode, type Response } from './response';
 
-const MULTI_LINE_CODES = new Set<number>([
-  ResponseCode.listFollows,
-  ResponseCode.articleFollows,
-  ResponseCode.overviewFollows,
+/** The size limit of each response that has a multi-line block. */
+const MAX_BLOCK_BYTES = new Map<number, number>([
+  [ResponseCode.listFollows, MAX_GROUP_COUNT * 128],
+  [ResponseCode.articleFollows, MAX_ARTICLE_BYTES],
+  [ResponseCode.overviewFollows, MAX_ARTICLE_BYTES],
 ]);
+
+// Enough for the article number of an overview line.
+const TRUNCATED_LINE_BYTES = 20;
+
+interface OpenBlock {
+  response: Response;
+  maxByteCount: number;
+  /** The lines of the current chunk, which become one segment. */
+  lines: ByteString[];
+}
+
+function flushLines({ response, lines }: OpenBlock): void {
+  if (lines.length > 0) response.segments.push(lines.splice(0).join('\r\n'));
+}
 
 /** Frames a byte stream into responses (RFC 3977, section 3.1). */
 export class ResponseParser {
   private partialLine: ByteString = '';
-  /** The response whose multi-line block is being received. */
-  private openResponse: Response | null = null;
-  private blockByteCount = 0;
+  private openBlock: OpenBlock | null = null;
 
   constructor(private readonly onResponse: (response: Response) => void) {}
 
-  /** Throws when the stream is not NNTP or exceeds a size limit. */
+  /** Throws when the stream is not NNTP, and after it has reported a truncated response. */
   parseChunk(chunk: ByteString): void {
     const lines = chunk.split('\n');
     lines[0] = this.partialLine + lines[0];
     this.partialLine = lines.pop() ?? '';
     for (const line of lines) {
       const content = line.endsWith('\r') ? line.slice(0, -1) : line;
-      if (this.openResponse) this.parseBlockLine(this.openResponse, content);
+      if (this.openBlock) this.parseBlockLine(this.openBlock, content);
       else this.parseStatusLine(content);
     }
-    this.assertWithinLimit(this.blockByteCount + this.partialLine.length);
+    if (this.partialLine.length > MAX_LINE_BYTES) this.checkOversizedPartialLine();
+    if (this.openBlock) flushLines(this.openBlock);
   }
 
-  /** Removes and returns the block lines received so far, for a caller that streams them. */
-  takeBlockLines(): ByteString[] {
-    const lines = this.openResponse?.lines.splice(0) ?? [];
-    if (lines.length > 0) this.blockByteCount = 0;
-    return lines;
+  /** Removes and returns the segments received so far, for a caller that streams the block. */
+  takeSegments(): ByteString[] {
+    return this.openBlock?.response.segments.splice(0) ?? [];
   }
 
   private parseStatusLine(line: ByteString): void {
@@ -45,30 +57,48 @@ export class ResponseParser {
     const response: Response = {
       code: Number(line.slice(0, 3)),
       text: line.slice(4),
-      lines: [],
+      segments: [],
+      byteCount: 0,
       hasOversizedLine: false,
+      isTruncated: false,
     };
-    if (MULTI_LINE_CODES.has(response.code)) this.openResponse = response;
+    const maxByteCount = MAX_BLOCK_BYTES.get(response.code);
+    if (maxByteCount) this.openBlock = { response, maxByteCount, lines: [] };
     else this.onResponse(response);
   }
 
-  private parseBlockLine(response: Response, line: ByteString): void {
-    if (line === '.') {
-      this.assertWithinLimit(this.blockByteCount);
-      this.openResponse = null;
-      this.blockByteCount = 0;
-      this.onResponse(response);
-      return;
+  private parseBlockLine(block: OpenBlock, line: ByteString): void {
+    if (line === '.') return this.closeBlock(block);
+    const { response, lines } = block;
+    response.byteCount += line.length + 2;
+    if (response.byteCount > block.maxByteCount) this.truncateBlock(block, line);
+    if (line.length > MAX_LINE_BYTES) {
+      response.hasOversizedLine = true;
+      lines.push(line.slice(0, TRUNCATED_LINE_BYTES));
+    } else {
+      lines.push(line[0] === '.' ? line.slice(1) : line);
     }
-    this.blockByteCount += line.length + 2;
-    if (line.length > MAX_LINE_BYTES) response.hasOversizedLine = true;
-    else response.lines.push(line[0] === '.' ? line.slice(1) : line);
   }
 
-  private assertWithinLimit(byteCount: number): void {
-    const maxByteCount = this.openResponse ? MAX_ARTICLE_BYTES : MAX_LINE_BYTES;
-    if (byteCount > maxByteCount) {
-      throw new AppError('limitExceeded', `Response is larger than ${maxByteCount} bytes`);
+  private checkOversizedPartialLine(): void {
+    const { openBlock, partialLine } = this;
+    if (!openBlock) {
+      throw new AppError('unexpectedResponse', `Status line is over ${MAX_LINE_BYTES} bytes`);
     }
+    const byteCount = openBlock.response.byteCount + partialLine.length;
+    if (byteCount > openBlock.maxByteCount) this.truncateBlock(openBlock, partialLine);
+  }
+
+  private truncateBlock(block: OpenBlock, lastLine: ByteString): never {
+    block.response.isTruncated = true;
+    block.lines.push(lastLine.slice(0, TRUNCATED_LINE_BYTES));
+    this.closeBlock(block);
+    throw new AppError('limitExceeded', `Response is larger than ${block.maxByteCount} bytes`);
+  }
+
+  private closeBlock(block: OpenBlock): void {
+    flushLines(block);
+    this.openBlock = null;
+    this.onResponse(block.response);
   }
 }

@@ -18,8 +18,9 @@ export interface GroupDescription {
 }
 
 // The patterns avoid \s, which also matches byte 0xA0 inside a multi-byte character.
-const ACTIVE_LINE = /^([^\0- ]+)[ \t]+(\d+)[ \t]+(\d+)[ \t]+([!-~]+)/;
-const DESCRIPTION_LINE = /^([^\0- ]+)[ \t]+([^\0]*)/;
+// A name must fit a command argument of 497 bytes (RFC 3977, section 3.1).
+const ACTIVE_LINE = /^([^\0- ]{1,497})[ \t]+(\d{1,20})[ \t]+(\d{1,20})[ \t]+([!-~]{1,498})/;
+const DESCRIPTION_LINE = /^([^\0- ]{1,497})[ \t]+([^\0]{0,1000})/;
 
 /** The order is name, high, low, status (RFC 3977, section 7.6.3). */
 function parseActiveLine(line: ByteString): ActiveGroup | null {
@@ -38,13 +39,13 @@ interface ListOptions<Entry> {
   signal?: AbortSignal;
 }
 
-function streamList<Entry>(
+async function streamList<Entry>(
   client: NntpClient,
   command: string,
   parseLine: (line: ByteString) => Entry | null,
   { onEntries, signal }: ListOptions<Entry>,
 ): Promise<Response> {
-  return client.runOperation((session) => {
+  const response = await client.runOperation((session) => {
     let lineCount = 0;
     return session.sendCommand(command, (lines) => {
       lineCount += lines.length;
@@ -54,6 +55,10 @@ function streamList<Entry>(
       onEntries(lines.map(parseLine).filter((entry) => entry !== null));
     });
   }, signal);
+  if (response.isTruncated) {
+    throw new AppError('limitExceeded', `${command} was truncated at ${response.byteCount} bytes`);
+  }
+  return response;
 }
 
 export async function listActiveGroups(client: NntpClient, options: ListOptions<ActiveGroup>) {

@@ -33,10 +33,21 @@ export interface Response {
   code: number;
   /** The status line after the code. */
   text: ByteString;
-  /** The multi-line block, unstuffed and without line ends. Empty when it was streamed. */
-  lines: ByteString[];
-  /** True when a line longer than MAX_LINE_BYTES was left out of the block. */
+  /**
+   * The unstuffed multi-line block, as runs of lines joined with CRLF. An array of single lines
+   * could take many times the block's size. Empty when the block was streamed.
+   */
+  segments: ByteString[];
+  /** The size of the block as it was received. */
+  byteCount: number;
+  /** True when the block has only the first bytes of a line longer than MAX_LINE_BYTES. */
   hasOversizedLine: boolean;
+  /** True when the block exceeded its size limit. It ends with the first bytes of that line. */
+  isTruncated: boolean;
+}
+
+export function splitSegment(segment: ByteString): ByteString[] {
+  return segment.split('\r\n');
 }
 
 const MAX_DETAIL_LENGTH = 300;

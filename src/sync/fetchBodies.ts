@@ -7,6 +7,8 @@ import type { Services } from './services';
 import { writeInBatches } from './writeInBatches';
 
 const MAX_BATCH_SIZE = 50;
+// Bounds the memory in use when the network is faster than the database.
+const MAX_UNWRITTEN_BYTES = 8 * 1024 * 1024;
 
 export interface FetchBodiesOptions {
   role: ConnectionRole;
@@ -35,10 +37,19 @@ export async function fetchBodies(
   const storedIds = new Set(await listStoredMessageIds(database, serverId, messageIds));
   const unstoredIds = messageIds.filter((messageId) => !storedIds.has(messageId));
   const errors = new Map<string, AppError>();
+  let unwrittenByteCount = 0;
   await writeInBatches<ArticleResult>({
     maxBatchSize: MAX_BATCH_SIZE,
-    produceItems: (addResults) =>
-      fetchArticles(client, unstoredIds, (result) => addResults([result]), signal),
+    produceItems(addResults, waitForWrites) {
+      async function addResult(result: ArticleResult) {
+        addResults([result]);
+        if (result.isFetched) unwrittenByteCount += result.rawBytes.length;
+        if (unwrittenByteCount <= MAX_UNWRITTEN_BYTES) return;
+        await waitForWrites();
+        unwrittenByteCount = 0;
+      }
+      return fetchArticles(client, unstoredIds, addResult, signal);
+    },
     async writeBatch(results) {
       await database.runTransaction(async (sql) => {
         for (const result of results) await storeResult(sql, serverId, result);

@@ -10,6 +10,7 @@ import { parseDate } from '../mime/parseDate';
 import { parseEntity } from '../mime/parseEntity';
 import { parseReferences } from '../mime/parseReferences';
 import { fetchArticles, type ArticleResult } from '../nntp/fetchArticles';
+import { truncateField, truncateReferences } from '../nntp/limitOverview';
 import { AppError } from '../primitives/AppError';
 import { convertToByteString } from '../primitives/byteString';
 import type { Services } from './services';
@@ -36,12 +37,13 @@ export async function fetchUnlistedArticle(
 
 function createHeader(article: UnlistedArticle, charset: string): NewHeader {
   const { getHeader, body } = parseEntity(convertToByteString(article.rawBytes));
+  const getField = (name: string) => truncateField(getHeader(name));
   return {
-    ...decodeHeaderFields(getHeader('subject'), getHeader('from'), charset),
+    ...decodeHeaderFields(getField('subject'), getField('from'), charset),
     articleNumber: null,
     messageId: article.messageId,
-    references: parseReferences(getHeader('references')),
-    date: Math.min(parseDate(getHeader('date')) ?? Infinity, Date.now()),
+    references: parseReferences(truncateReferences(getHeader('references'))),
+    date: Math.min(parseDate(getField('date')) ?? Infinity, Date.now()),
     byteCount: article.rawBytes.length,
     lineCount: body.split('\n').length - 1,
     groupCount: Math.max(1, article.newsgroups.length),

@@ -32,6 +32,6 @@ export async function testConnection(
       return { isEncrypted: fields.useTls, isAuthenticated, isPostingAllowed };
     });
   } finally {
-    client.dispose();
+    await client.dispose();
   }
 }

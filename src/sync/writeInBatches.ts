@@ -2,7 +2,10 @@ interface BatchOptions<Item> {
   maxBatchSize: number;
   writeBatch(items: Item[]): Promise<void>;
   /** Calls `addItems` as items arrive. `addItems` throws once a write has failed. */
-  produceItems(addItems: (items: Item[]) => void): Promise<void>;
+  produceItems(
+    addItems: (items: Item[]) => void,
+    waitForWrites: () => Promise<void>,
+  ): Promise<void>;
 }
 
 /**
@@ -27,14 +30,16 @@ export async function writeInBatches<Item>(options: BatchOptions<Item>): Promise
     return batch;
   }
 
+  function addItems(items: Item[]): void {
+    if (writeError) throw writeError;
+    for (const item of items) {
+      if (!openBatch || openBatch.length >= maxBatchSize) openBatch = scheduleBatch();
+      openBatch.push(item);
+    }
+  }
+
   try {
-    await produceItems((items) => {
-      if (writeError) throw writeError;
-      for (const item of items) {
-        if (!openBatch || openBatch.length >= maxBatchSize) openBatch = scheduleBatch();
-        openBatch.push(item);
-      }
-    });
+    await produceItems(addItems, () => lastWrite);
   } finally {
     await lastWrite;
   }
