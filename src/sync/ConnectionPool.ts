@@ -25,12 +25,20 @@ export class ConnectionPool {
     return clients[role];
   }
 
-  /** Cancels the server's operations. Later ones connect with the settings stored by then. */
-  disconnectServer(serverId: string): void {
-    const clients = this.clientsByServerId.get(serverId);
-    clients?.interactive.dispose();
-    clients?.bulk.dispose();
-    this.clientsByServerId.delete(serverId);
+  /**
+   * Cancels the server's operations, waits for them to end and runs `task`. An operation that starts
+   * during `task` is cancelled too. Later ones connect with the settings stored by then.
+   */
+  async runWhileDisconnected<Result>(serverId: string, task: () => Promise<Result>) {
+    await Promise.all([
+      this.getClient(serverId, 'interactive').dispose(),
+      this.getClient(serverId, 'bulk').dispose(),
+    ]);
+    try {
+      return await task();
+    } finally {
+      this.disconnectServer(serverId);
+    }
   }
 
   disconnectAllServers(): void {
@@ -45,6 +53,13 @@ export class ConnectionPool {
     }
   }
 
+  private disconnectServer(serverId: string): void {
+    const clients = this.clientsByServerId.get(serverId);
+    void clients?.interactive.dispose();
+    void clients?.bulk.dispose();
+    this.clientsByServerId.delete(serverId);
+  }
+
   private createClient(serverId: string): NntpClient {
     const { adapters, database } = this;
     return new NntpClient({
@@ -52,8 +67,9 @@ export class ConnectionPool {
       isOffline: () => adapters.network.getState().isOffline,
       async getSettings() {
         const server = await getServer(database, serverId);
+        // Android throws for a value that it cannot decrypt. Entering the password again fixes that.
         const password = server.requiresLogin
-          ? await adapters.secureStore.getItem(server.passwordRef)
+          ? await adapters.secureStore.getItem(server.passwordRef).catch(() => null)
           : null;
         return createConnectionSettings(server, password);
       },

@@ -24,10 +24,14 @@ export async function cancelArticle(
 ): Promise<'removed' | 'stillOnServer'> {
   const { adapters, database, connections } = services;
   const { serverId, messageId } = header;
-  const draft = await findSentDraft(database, header);
-  if (!draft) throw new AppError('recordNotFound', `No sent draft has Message-ID ${messageId}`);
-
-  const { cancelKey } = await deriveCancelLock(adapters, header);
+  // The transaction keeps a secret from being created for a server that has just been deleted.
+  const { draft, cancelKey } = await database.runTransaction(async (sql) => {
+    const sentDraft = await findSentDraft(sql, header);
+    if (!sentDraft) {
+      throw new AppError('recordNotFound', `No sent draft has Message-ID ${messageId}`);
+    }
+    return { draft: sentDraft, ...(await deriveCancelLock(adapters, header)) };
+  });
   const controlMessage = encodeArticle({
     posterName: header.fromName,
     posterEmail: header.fromAddress,

@@ -13,9 +13,12 @@ export async function createOutgoingArticle(
   messageId: string,
 ): Promise<OutgoingArticle> {
   const { serverId } = draft;
-  const { posterName, posterEmail } = await getServer(database, serverId);
   const subscriptions = await listSubscriptions(database, serverId);
-  const { cancelLock } = await deriveCancelLock(adapters, { serverId, messageId });
+  // The transaction keeps a secret from being created for a server that has just been deleted.
+  const { posterName, posterEmail, cancelLock } = await database.runTransaction(async (sql) => ({
+    ...(await getServer(sql, serverId)),
+    ...(await deriveCancelLock(adapters, { serverId, messageId })),
+  }));
   const bytes = draft.image && (await adapters.documentFiles.readFile(draft.image.path));
   return {
     ...draft,

@@ -58,16 +58,28 @@ export async function saveServer(services: Services, input: ServerInput): Promis
     await adapters.secureStore.setItem(passwordRef, password);
   }
 
-  const server = await database.runTransaction(async (sql) => {
-    const createdAt = previous?.createdAt ?? Date.now();
-    await upsertServer(sql, { ...settings, id, passwordRef, createdAt, isVerified });
-    const savedServer = await getServer(sql, id);
-    if (previous) await updateDerivedData(sql, previous, savedServer);
-    return savedServer;
-  });
-  if (!previous) return server;
-  if (CONNECTION_KEYS.some((key) => server[key] !== previous[key]))
-    connections.disconnectServer(id);
-  if (!keepsPassword) await adapters.secureStore.removeItem(previous.passwordRef);
+  const createdAt = previous?.createdAt ?? Date.now();
+  const record = { ...settings, id, passwordRef, createdAt, isVerified };
+  const storeRecord = () =>
+    database.runTransaction(async (sql) => {
+      // Read again, so that the save fails rather than restore a server that was deleted meanwhile.
+      const storedServer = previous && (await getServer(sql, id));
+      await upsertServer(sql, record);
+      const savedServer = await getServer(sql, id);
+      if (storedServer) await updateDerivedData(sql, storedServer, savedServer);
+      return savedServer;
+    });
+  const needsReconnect = previous && CONNECTION_KEYS.some((key) => record[key] !== previous[key]);
+
+  let server: Server;
+  try {
+    server = await (needsReconnect
+      ? connections.runWhileDisconnected(id, storeRecord)
+      : storeRecord());
+  } catch (error) {
+    if (!keepsPassword) await adapters.secureStore.removeItem(passwordRef);
+    throw error;
+  }
+  if (previous && !keepsPassword) await adapters.secureStore.removeItem(previous.passwordRef);
   return server;
 }

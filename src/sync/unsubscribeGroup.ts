@@ -1,10 +1,15 @@
+import { releaseFreePages } from '../database/databaseSpace';
 import { deleteSubscription, getSubscription } from '../database/subscriptions';
-import { deleteOrphanedBodies } from './deleteOrphanedBodies';
+import { deleteOrphanedRowsAndFiles } from './deleteOrphanedBodies';
 import type { Services } from './services';
 
 /** Deletes the subscription, and the bodies and files that no other group refers to. */
-export async function unsubscribeGroup(services: Services, subscriptionId: number): Promise<void> {
-  const { serverId } = await getSubscription(services.database, subscriptionId);
-  await deleteSubscription(services.database, subscriptionId);
-  await deleteOrphanedBodies(services, serverId);
+export async function unsubscribeGroup({ adapters, database }: Services, subscriptionId: number) {
+  await database.runTransaction(async (sql) => {
+    const { serverId } = await getSubscription(sql, subscriptionId);
+    await deleteSubscription(sql, subscriptionId);
+    await deleteOrphanedRowsAndFiles(sql, adapters.cacheFiles, serverId);
+  });
+  // The deletion has succeeded even if a full disk keeps the file from shrinking.
+  await releaseFreePages(database).catch(() => undefined);
 }

@@ -1,3 +1,4 @@
+import { listStoredMessageIds } from '../../database/bodies';
 import type { DecodedArticle } from '../../mime/decodeArticle';
 import { getPlainText } from '../../mime/getPlainText';
 import { baseApi, createServicesQuery } from '../../store/baseApi';
@@ -35,6 +36,12 @@ async function readArticleContent(
   const html = textPart === '' && htmlPart ? htmlPart : null;
   const isHtmlOversized = html !== null && exceedsHtmlLimits(html);
   const directory = getAttachmentDirectory(locator.serverId, body.id);
+  const storedAttachments = await storeAttachments(adapters.cacheFiles, directory, attachments);
+  if (attachments.length > 0) {
+    // The body may have been deleted while its files were being written.
+    const storedIds = await listStoredMessageIds(database, locator.serverId, [locator.messageId]);
+    if (storedIds.length === 0) await adapters.cacheFiles.deleteDirectory(directory);
+  }
   return {
     ...headerFields,
     bodyId: body.id,
@@ -42,7 +49,7 @@ async function readArticleContent(
     text: getPlainText(article),
     html: isHtmlOversized ? null : html,
     isHtmlOversized,
-    attachments: await storeAttachments(adapters.cacheFiles, directory, attachments),
+    attachments: storedAttachments,
   };
 }
 
