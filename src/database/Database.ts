@@ -13,10 +13,13 @@ export type StoredRow<Entity> = {
   [Key in keyof Entity]: Entity[Key] extends boolean ? number : Entity[Key];
 };
 
+type Transaction<Result> = (sql: Sql) => Promise<Result>;
+
 /** One connection behind one queue, so that no query runs inside another caller's transaction. */
 export class Database implements Sql {
   private readonly queue = new TaskQueue();
   private readonly unqueuedSql: Sql;
+  private readonly uncommittedTasks = new Set<Transaction<void>>();
 
   constructor(private readonly connection: SqliteConnection) {
     this.unqueuedSql = {
@@ -29,28 +32,56 @@ export class Database implements Sql {
   }
 
   runQuery<Row = never>(statement: string, parameters?: SqlParameter[]): Promise<Row[]> {
-    return this.queue.enqueueTask(() => this.unqueuedSql.runQuery<Row>(statement, parameters));
+    return this.enqueueTask(() => this.unqueuedSql.runQuery<Row>(statement, parameters));
   }
 
   /** Steps each statement of `script` to completion and discards its rows. */
   runScript(script: string): Promise<void> {
-    return this.queue.enqueueTask(() => this.connection.executeScript(script));
+    return this.enqueueTask(() => this.connection.executeScript(script));
   }
 
   /** `task` must use its `sql` argument: a query on the database would wait for `task` forever. */
-  runTransaction<Result>(task: (sql: Sql) => Promise<Result>): Promise<Result> {
-    return this.queue.enqueueTask(async () => {
-      const sql = this.unqueuedSql;
-      await sql.runQuery('BEGIN IMMEDIATE');
-      try {
-        const result = await task(sql);
-        await sql.runQuery('COMMIT');
-        return result;
-      } catch (error) {
-        // After a full disk SQLite has already rolled back, and ROLLBACK itself fails.
-        await sql.runQuery('ROLLBACK').catch(() => undefined);
-        throw error;
-      }
+  runTransaction<Result>(task: Transaction<Result>): Promise<Result> {
+    return this.enqueueTask(() => this.executeTransaction(task));
+  }
+
+  /**
+   * For a write that ends a transient state, which a full disk must not make permanent. It does not
+   * reject: after a failure, `task` runs again before each later query until it commits.
+   */
+  runTransactionWithRetry(task: Transaction<void>): Promise<void> {
+    return this.queue.enqueueTask(() => {
+      this.uncommittedTasks.add(task);
+      return this.attemptUncommittedTasks();
     });
+  }
+
+  private enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.queue.enqueueTask(() =>
+      this.uncommittedTasks.size === 0 ? task() : this.attemptUncommittedTasks().then(task),
+    );
+  }
+
+  private async attemptUncommittedTasks(): Promise<void> {
+    for (const task of this.uncommittedTasks) {
+      await this.executeTransaction(task).then(
+        () => this.uncommittedTasks.delete(task),
+        () => undefined,
+      );
+    }
+  }
+
+  private async executeTransaction<Result>(task: Transaction<Result>): Promise<Result> {
+    const sql = this.unqueuedSql;
+    await sql.runQuery('BEGIN IMMEDIATE');
+    try {
+      const result = await task(sql);
+      await sql.runQuery('COMMIT');
+      return result;
+    } catch (error) {
+      // After a full disk SQLite has already rolled back, and ROLLBACK itself fails.
+      await sql.runQuery('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
   }
 }

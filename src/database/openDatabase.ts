@@ -20,8 +20,9 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
       `Format version ${formatVersion} is newer than supported version ${MIGRATIONS.length}`,
     );
   }
+  // This pragma writes to the file, and an existing database must open on a full disk.
+  if (formatVersion === 0) await connection.executeScript('PRAGMA auto_vacuum = INCREMENTAL');
   await connection.executeScript(`
-    PRAGMA auto_vacuum = INCREMENTAL;
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = NORMAL;
     PRAGMA foreign_keys = ON;

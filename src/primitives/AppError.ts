@@ -24,6 +24,7 @@ export type ErrorCode =
   | 'recordNotFound'
   | 'storageFull'
   | 'databaseTooNew'
+  | 'databaseCorrupt'
   | 'unknown';
 
 /** An error with a stable `code`. `detail` is text for the user, such as the server's response. */
@@ -44,10 +45,17 @@ export interface Failure {
   detail: string;
 }
 
+/** Errors from SQLite and from the file system reach JavaScript only as text. */
+function classifyNativeError(message: string): ErrorCode {
+  if (/disk is full|no space left|enough space|out of space/i.test(message)) return 'storageFull';
+  if (/image is malformed|malformed database|not a database/i.test(message))
+    return 'databaseCorrupt';
+  return 'unknown';
+}
+
 export function convertToFailure(error: unknown): Failure {
   if (error instanceof AppError) return { code: error.code, detail: error.detail };
-  const isStorageFull = /disk is full|no space left|enough space/i.test(String(error));
-  return { code: isStorageFull ? 'storageFull' : 'unknown', detail: '' };
+  return { code: classifyNativeError(String(error)), detail: '' };
 }
 
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {

@@ -137,6 +137,12 @@ const DESCRIPTIONS: Record<ErrorCode, FailureDescription> = {
     message: 'Your data was saved by a newer version. It is untouched, and opens after you update.',
     remedy: 'none',
   },
+  databaseCorrupt: {
+    title: 'Bobbin’s data is damaged',
+    message:
+      'Nothing has been deleted. Restart your phone and try again. Reinstalling Bobbin starts afresh, without your servers and messages.',
+    remedy: 'retry',
+  },
   unknown: {
     title: 'Something went wrong',
     message: 'Try again. If it keeps happening, restart Bobbin.',
