@@ -5,7 +5,7 @@ import { runWithRows } from './statements';
 export interface MissingRange extends NumberRange {
   /**
    * - `pending`: the next refresh fetches it.
-   * - `refetch`: like `pending`, after the server's high mark fell; it may have renumbered.
+   * - `refetch`: like `pending`, after one of the server's marks fell; it may have renumbered.
    * - `skipped`: beyond `maxFetch`, and fetched only on request.
    */
   kind: 'pending' | 'refetch' | 'skipped';

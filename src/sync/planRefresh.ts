@@ -20,14 +20,19 @@ export async function planRefresh(
   if (low > lowWater) await subtractMissingRange(sql, id, { low: 0, high: low - 1 });
 
   const firstAllowedNumber = Math.max(low, high - maxFetch + 1);
-  if (high < highWater) {
-    await subtractMissingRange(sql, id, { low: firstAllowedNumber, high: highWater });
-    await insertMissingRanges(sql, id, [{ kind: 'refetch', low: firstAllowedNumber, high }]);
-    return;
-  }
   const firstNewNumber = Math.max(low, highWater + 1);
+  // Neither mark falls while the numbering holds, except `high` after a cancel (RFC 3977, 6.1.1.2).
+  const mayBeRenumbered = high < highWater || low < lowWater;
+  if (mayBeRenumbered) {
+    await subtractMissingRange(sql, id, {
+      low: firstAllowedNumber,
+      high: Math.max(high, highWater),
+    });
+  }
   await insertMissingRanges(sql, id, [
     { kind: 'skipped', low: firstNewNumber, high: firstAllowedNumber - 1 },
-    { kind: 'pending', low: Math.max(firstNewNumber, firstAllowedNumber), high },
+    mayBeRenumbered
+      ? { kind: 'refetch', low: firstAllowedNumber, high }
+      : { kind: 'pending', low: Math.max(firstNewNumber, firstAllowedNumber), high },
   ]);
 }
