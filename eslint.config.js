@@ -82,6 +82,10 @@ module.exports = defineConfig([
       ],
       'no-restricted-globals': [
         'error',
+        ...['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'].map((name) => ({
+          name,
+          message: 'The app connects only to news servers, through openSocket.',
+        })),
         { name: 'TextDecoder', message: 'Hermes decodes only UTF-8. Use decodeText.' },
         { name: 'Buffer', message: 'Hermes has no global Buffer. Import it from "buffer".' },
       ],
