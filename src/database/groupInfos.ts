@@ -77,9 +77,9 @@ export function upsertGroupInfos(
 ): Promise<void> {
   return runWithRows(
     sql,
-    (values) => `
+    (rowQuery) => `
       INSERT INTO group_infos (server_id, raw_name, low, high, status, search_name, list_version)
-      ${values}
+      ${rowQuery}
       ON CONFLICT DO UPDATE SET low = excluded.low, high = excluded.high,
         status = excluded.status, list_version = excluded.list_version`,
     groups.map(({ rawName, low, high, status }) => {
@@ -104,9 +104,9 @@ export function updateGroupDescriptions(
 ): Promise<void> {
   return runWithRows(
     sql,
-    (values) => `
+    (rowQuery) => `
       WITH input (server_id, raw_name, raw_description, search_name, search_description)
-        AS (${values})
+        AS (${rowQuery})
       UPDATE group_infos SET raw_description = input.raw_description,
         search_name = input.search_name, search_description = input.search_description
       FROM input

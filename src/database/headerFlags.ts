@@ -18,23 +18,27 @@ async function setFlag(
   value: boolean,
   { condition, parameters }: SqlCondition,
 ): Promise<number[]> {
-  const rows = await sql.runQuery<{ id: number; rootId: number }>(
-    `UPDATE headers SET ${column} = ? WHERE ${column} != ? AND ${condition}
-     RETURNING id, root_id AS rootId`,
-    [value, value, ...parameters],
+  // One row of JSON lists, because converting 100,000 result rows would block the JavaScript thread.
+  const [lists] = await sql.runQuery<{ ids: string; rootIds: string }>(
+    `SELECT json_group_array(id) AS ids, json_group_array(DISTINCT root_id) AS rootIds
+     FROM headers WHERE ${column} != ? AND ${condition} HAVING count(*) > 0`,
+    [value, ...parameters],
   );
-  if (rows.length > 0)
-    await rewriteThreads(
-      sql,
-      rows.map((row) => row.rootId),
-    );
-  return rows.map((row) => row.id);
+  if (!lists) return [];
+  await sql.runQuery(`UPDATE headers SET ${column} = ? WHERE id IN ${JSON_LIST}`, [
+    value,
+    lists.ids,
+  ]);
+  await rewriteThreads(sql, JSON.parse(lists.rootIds) as number[]);
+  return JSON.parse(lists.ids) as number[];
 }
 
 /** Extends a selection of headers to the copies of their articles in other groups. */
 function includeCrossposts({ condition, parameters }: SqlCondition): SqlCondition {
   return {
-    condition: `message_id IN (SELECT message_id FROM headers WHERE ${condition})`,
+    // Selecting by id makes SQLite visit the rows in file order, not in Message-ID order.
+    condition: `id IN (SELECT id FROM headers
+      WHERE message_id IN (SELECT message_id FROM headers WHERE ${condition}))`,
     parameters,
   };
 }
@@ -106,9 +110,11 @@ export async function initializeFlags(sql: Sql, firstHeaderId: number): Promise<
   await sql.runQuery(`UPDATE headers SET is_own = 1 WHERE id >= ? AND ${IS_OWN_HEADER}`, [
     firstHeaderId,
   ]);
-  await sql.runQuery(`UPDATE headers SET is_read = 1 WHERE id >= ? AND ${WAS_READ_BEFORE}`, [
-    firstHeaderId,
-  ]);
+  const readRows = await sql.runQuery(
+    `UPDATE headers SET is_read = 1 WHERE id >= ? AND ${WAS_READ_BEFORE} RETURNING id`,
+    [firstHeaderId],
+  );
+  if (readRows.length === 0) return;
   // A read range can cover a crosspost whose copy in another group is stored as unread.
   const newReadHeaders = { condition: 'id >= ? AND is_read', parameters: [firstHeaderId] };
   await setFlag(sql, 'is_read', true, includeCrossposts(newReadHeaders));

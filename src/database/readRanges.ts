@@ -29,10 +29,11 @@ export async function addReadRanges(sql: Sql, subscriptionId: number, ranges: Nu
   await sql.runQuery('DELETE FROM read_ranges WHERE subscription_id = ?', [subscriptionId]);
   await runWithRows(
     sql,
-    (values) => `INSERT INTO read_ranges (subscription_id, low, high) ${values}`,
+    (rowQuery) => `INSERT INTO read_ranges (subscription_id, low, high) ${rowQuery}`,
     mergedRanges.map(({ low, high }) => [subscriptionId, low, high]),
   );
   const unreadNumbers = await listArticleNumbers(sql, subscriptionId, 'NOT is_read');
+  if (unreadNumbers.length === 0) return;
   await markArticleNumbersRead(
     sql,
     subscriptionId,

@@ -1,4 +1,5 @@
 import type { ByteString } from '../primitives/byteString';
+import { splitIntoBatches } from '../primitives/splitIntoBatches';
 import { deleteBodyTexts } from './bodies';
 import type { Sql } from './Database';
 import { decodeHeaderFields, getTextValues, TEXT_COLUMNS } from './headerText';
@@ -7,11 +8,29 @@ import { queryValues, runWithRows } from './statements';
 import { rebuildThreads } from './storeHeaders';
 import { getEffectiveCharset, getSubscription } from './subscriptions';
 
+// The UI runs between batches.
+const BATCH_SIZE = 250;
+
 interface RawHeaderRow {
   id: number;
   rootId: number;
   rawSubject: ByteString;
   rawFrom: ByteString;
+}
+
+function updateTexts(sql: Sql, rows: RawHeaderRow[], charset: string): Promise<void> {
+  const inputColumns = TEXT_COLUMNS.replace(/\w+/g, 'input.$&');
+  return runWithRows(
+    sql,
+    (rowQuery) => `
+      WITH input (id, ${TEXT_COLUMNS}) AS (${rowQuery})
+      UPDATE headers SET (${TEXT_COLUMNS}) = (${inputColumns})
+      FROM input WHERE headers.id = input.id`,
+    rows.map(({ id, rawSubject, rawFrom }) => [
+      id,
+      ...getTextValues(decodeHeaderFields(rawSubject, rawFrom, charset)),
+    ]),
+  );
 }
 
 /** Decodes the stored subjects and senders again after the subscription's charset changed. */
@@ -23,18 +42,7 @@ export async function redecodeHeaders(sql: Sql, subscriptionId: number): Promise
      WHERE subscription_id = ? AND raw_subject IS NOT NULL`,
     [subscriptionId],
   );
-  const inputColumns = TEXT_COLUMNS.replace(/\w+/g, 'input.$&');
-  await runWithRows(
-    sql,
-    (values) => `
-      WITH input (id, ${TEXT_COLUMNS}) AS (${values})
-      UPDATE headers SET (${TEXT_COLUMNS}) = (${inputColumns})
-      FROM input WHERE headers.id = input.id`,
-    rows.map(({ id, rawSubject, rawFrom }) => [
-      id,
-      ...getTextValues(decodeHeaderFields(rawSubject, rawFrom, charset)),
-    ]),
-  );
+  for (const batch of splitIntoBatches(rows, BATCH_SIZE)) await updateTexts(sql, batch, charset);
   await applyKillFileRules(
     sql,
     rows.map((row) => row.rootId),

@@ -7,16 +7,22 @@ const MAX_ROWS_PER_STATEMENT = 500;
 /** The right side of an IN test. Its one parameter is a JSON array of any length. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
-/** Runs a statement over many rows. `createStatement` receives the "VALUES (?, ?), …" clause. */
+/**
+ * Runs a statement over many rows. `createStatement` receives a SELECT that yields them. They are
+ * bound as one JSON text, because expo-sqlite copies each parameter several times in JavaScript.
+ */
 export async function runWithRows(
   sql: Sql,
-  createStatement: (valuesClause: string) => string,
-  rows: SqlParameter[][],
+  createStatement: (rowQuery: string) => string,
+  rows: Exclude<SqlParameter, Uint8Array>[][],
 ): Promise<void> {
-  const rowPlaceholder = `(${rows[0]?.map(() => '?').join(',')})`;
+  const columns = rows[0]?.map((_, index) => `fields ->> ${index}`).join(', ');
+  // MATERIALIZED parses each row once, not once per column. ON CONFLICT can only follow a WHERE.
+  const statement = createStatement(`
+    WITH json_rows AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?))
+    SELECT ${columns} FROM json_rows WHERE TRUE`);
   for (const batch of splitIntoBatches(rows, MAX_ROWS_PER_STATEMENT)) {
-    const valuesClause = `VALUES ${batch.map(() => rowPlaceholder).join(',')}`;
-    await sql.runQuery(createStatement(valuesClause), batch.flat());
+    await sql.runQuery(statement, [JSON.stringify(batch)]);
   }
 }
 

@@ -63,6 +63,19 @@ test('moves a child under a parent that arrives later', async () => {
   expect(await context.getHeader('child')).toMatchObject({ parentId: id, rootId: id, depth: 1 });
 });
 
+test('gives the root of a reference cycle its parent when a later article opens the cycle', async () => {
+  const context = await createGroupContext([
+    { id: 'first', references: ['second'] },
+    { id: 'second', references: ['first', 'late'] },
+  ]);
+  context.addArticles([{ id: 'late' }]);
+
+  await context.refreshServer();
+
+  const { id } = await context.getHeader('second');
+  expect(await context.getHeader('first')).toMatchObject({ parentId: id, depth: 2 });
+});
+
 test('threads like buildThreads in any arrival order', async () => {
   await fc.assert(
     fc.asyncProperty(headerLists, batchSizes, async (headers, batchSize) => {

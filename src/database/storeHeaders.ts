@@ -8,16 +8,19 @@ import { hasKillFileRules } from './killFileRules';
 import { resolveThreadLinks } from './resolveThreadLinks';
 import { JSON_LIST, queryValues, runWithRows } from './statements';
 import {
-  listAffectedMembers,
+  includeSubjectMatches,
+  listSubtreeMembers,
   listThreadLinks,
+  listThreadMembers,
   updateThreadLinks,
   type ThreadLink,
+  type ThreadMember,
 } from './threadMembers';
 import { rewriteThreads } from './threads';
 import {
   deleteUnresolvedReferences,
   insertUnresolvedReferences,
-  listRootIdsReferringTo,
+  listHeaderIdsReferringTo,
 } from './unresolvedReferences';
 
 export interface NewHeader extends ThreadableHeader, HeaderText {
@@ -43,10 +46,10 @@ function insertHeaderRows(
 ): Promise<void> {
   return runWithRows(
     sql,
-    (values) => `
+    (rowQuery) => `
       INSERT INTO headers (id, root_id, parent_id, depth, subscription_id, article_number,
         message_id, date, byte_count, line_count, group_count, is_subject_only_reply,
-        reference_ids, raw_subject, raw_from, ${TEXT_COLUMNS}) ${values}`,
+        reference_ids, raw_subject, raw_from, ${TEXT_COLUMNS}) ${rowQuery}`,
     headers.map((header) => {
       const { id, rootId, parentId, depth } = getLink(header);
       return [
@@ -80,16 +83,16 @@ function isSamePosition(first: ThreadLink, second: ThreadLink): boolean {
 }
 
 /**
- * Rebuilds the threads of `changedRootIds` and inserts `newHeaders`. The result equals buildThreads
- * over the whole group, but only the affected threads are read.
+ * Threads `changedMembers` again and inserts `newHeaders`. The result equals buildThreads over the
+ * whole group, but only the affected headers are read. Returns their old and new root ids.
  */
-export async function rebuildThreads(
+async function linkHeaders(
   sql: Sql,
   subscriptionId: number,
-  changedRootIds: number[],
-  newHeaders: NewHeader[] = [],
-): Promise<void> {
-  const members = await listAffectedMembers(sql, subscriptionId, changedRootIds, newHeaders);
+  changedMembers: ThreadMember[],
+  newHeaders: NewHeader[],
+): Promise<number[]> {
+  const members = await includeSubjectMatches(sql, subscriptionId, changedMembers, newHeaders);
   const firstNewId = await getNextHeaderId(sql);
   const headers = [
     ...members,
@@ -109,10 +112,19 @@ export async function rebuildThreads(
   );
   await insertUnresolvedReferences(sql, unresolvedReferences);
 
-  const oldAndNewLinks = [...members, ...headers.map(getLink)];
-  const rootIds = [...changedRootIds, ...oldAndNewLinks.map((link) => link.rootId)];
+  return [...members, ...headers.map(getLink)].map((link) => link.rootId);
+}
+
+async function updateThreads(sql: Sql, rootIds: number[]): Promise<void> {
   if (await hasKillFileRules(sql)) await updateFilteredFlags(sql, rootIds);
   await rewriteThreads(sql, rootIds);
+}
+
+/** Threads the headers of `rootIds` again after some were deleted or their subjects changed. */
+export async function rebuildThreads(sql: Sql, subscriptionId: number, rootIds: number[]) {
+  const members = await listThreadMembers(sql, rootIds);
+  const changedRootIds = await linkHeaders(sql, subscriptionId, members, []);
+  await updateThreads(sql, [...rootIds, ...changedRootIds]);
 }
 
 /** Inserts and threads `headers`. One that is already stored only has its number updated. */
@@ -127,8 +139,12 @@ export async function storeHeaders(sql: Sql, subscriptionId: number, headers: Ne
   await updateArticleNumbers(sql, subscriptionId, storedHeaders);
   if (newHeaders.size === 0) return;
 
-  const changedRootIds = await listRootIdsReferringTo(sql, subscriptionId, [...newHeaders.keys()]);
-  await rebuildThreads(sql, subscriptionId, changedRootIds, [...newHeaders.values()]);
+  const replyIds = await listHeaderIdsReferringTo(sql, subscriptionId, [...newHeaders.keys()]);
+  const members = await listSubtreeMembers(sql, replyIds);
+  await updateThreads(
+    sql,
+    await linkHeaders(sql, subscriptionId, members, [...newHeaders.values()]),
+  );
 }
 
 /** Deletes headers of one subscription. Their replies move to the nearest remaining ancestor. */

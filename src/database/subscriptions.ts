@@ -4,7 +4,7 @@ import type { ByteString } from '../primitives/byteString';
 import type { NumberRange } from '../primitives/numberRange';
 import type { Sql, SqlParameter, StoredRow } from './Database';
 import type { Server } from './servers';
-import { queryValues, requireFirstRow } from './statements';
+import { queryValues, requireFirstRow, runWithRows } from './statements';
 
 export interface Subscription {
   id: number;
@@ -94,16 +94,18 @@ export async function setWaterMarks(sql: Sql, subscriptionId: number, { low, hig
 }
 
 /** Records the end of a refresh. `errorCode` is null when the server accepted the group. */
-export async function setRefreshResult(
+export function setRefreshResults(
   sql: Sql,
-  subscriptionId: number,
-  errorCode: ErrorCode | null,
+  results: Pick<Subscription, 'id' | 'errorCode'>[],
 ): Promise<void> {
-  await sql.runQuery('UPDATE subscriptions SET last_fetched_at = ?, error_code = ? WHERE id = ?', [
-    Date.now(),
-    errorCode,
-    subscriptionId,
-  ]);
+  return runWithRows(
+    sql,
+    (rowQuery) => `
+      WITH input (id, error_code, fetched_at) AS (${rowQuery})
+      UPDATE subscriptions SET error_code = input.error_code, last_fetched_at = fetched_at
+      FROM input WHERE subscriptions.id = input.id`,
+    results.map(({ id, errorCode }) => [id, errorCode, Date.now()]),
+  );
 }
 
 export async function setCharsetOverride(sql: Sql, subscriptionId: number, charset: string | null) {

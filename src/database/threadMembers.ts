@@ -30,14 +30,43 @@ export async function listThreadLinks(
   );
 }
 
-async function listMembers(sql: Sql, rootIds: number[]): Promise<ThreadMember[]> {
-  if (rootIds.length === 0) return [];
+/** `condition` has one parameter, which receives `ids` as a JSON list. */
+async function queryMembers(sql: Sql, condition: string, ids: number[]): Promise<ThreadMember[]> {
+  if (ids.length === 0) return [];
   const rows = await sql.runQuery<Omit<ThreadMember, 'references'> & { referenceIds: string }>(
     `SELECT ${LINK_COLUMNS}, subject, date, reference_ids AS referenceIds
-     FROM headers WHERE root_id IN ${JSON_LIST}`,
-    [JSON.stringify(rootIds)],
+     FROM headers WHERE ${condition}`,
+    [JSON.stringify(ids)],
   );
-  return rows.map((row) => ({ ...row, references: splitReferenceIds(row.referenceIds) }));
+  return rows.map((row) => Object.assign(row, { references: splitReferenceIds(row.referenceIds) }));
+}
+
+export function listThreadMembers(sql: Sql, rootIds: number[]): Promise<ThreadMember[]> {
+  return queryMembers(sql, `root_id IN ${JSON_LIST}`, rootIds);
+}
+
+const IS_CYCLE_ROOT = `root.reference_ids != '' AND EXISTS (
+  SELECT 1 FROM headers AS reply WHERE reply.root_id = root.id AND reply.id != root.id
+    AND instr(root.reference_ids, reply.message_id))`;
+
+/**
+ * Loads the headers that move when those of `headerIds` get new parents: they and their descendants.
+ * A root that was chosen to break a reference cycle can then get a parent too.
+ */
+export function listSubtreeMembers(sql: Sql, headerIds: number[]): Promise<ThreadMember[]> {
+  const subtreeQuery = `
+    WITH RECURSIVE
+      moved AS (SELECT id, root_id FROM headers WHERE id IN ${JSON_LIST}),
+      subtree AS (
+        SELECT id, root_id FROM moved
+        UNION
+        SELECT id, root_id FROM headers AS root
+        WHERE id IN (SELECT root_id FROM moved WHERE id != root_id) AND ${IS_CYCLE_ROOT}
+        UNION
+        SELECT reply.id, reply.root_id FROM subtree CROSS JOIN headers AS reply
+          ON reply.root_id = subtree.root_id AND reply.parent_id = subtree.id)
+    SELECT id FROM subtree`;
+  return queryMembers(sql, `id IN (${subtreeQuery})`, headerIds);
 }
 
 /** Finds the threads that share a subject with `headers` and involve a subject-only reply. */
@@ -64,27 +93,29 @@ function listRootIdsBySubject(sql: Sql, subscriptionId: number, headers: Threada
 }
 
 /**
- * Loads every stored header whose position can change: the threads of `changedRootIds`, and those
- * that can gain or lose a subject-only reply because of them or of `newHeaders`.
+ * Extends `members` with the threads that can gain or lose a subject-only reply because of them or
+ * of `newHeaders`. The result is every stored header whose position can change.
  */
-export async function listAffectedMembers(
+export async function includeSubjectMatches(
   sql: Sql,
   subscriptionId: number,
-  changedRootIds: number[],
+  members: ThreadMember[],
   newHeaders: ThreadableHeader[],
 ): Promise<ThreadMember[]> {
-  const members = await listMembers(sql, changedRootIds);
-  const loadedRootIds = new Set(changedRootIds);
-  const rootIds = await listRootIdsBySubject(sql, subscriptionId, [...members, ...newHeaders]);
-  const otherRootIds = rootIds.filter((rootId) => !loadedRootIds.has(rootId));
-  return [...members, ...(await listMembers(sql, otherRootIds))];
+  const rootIds = new Set(
+    await listRootIdsBySubject(sql, subscriptionId, [...members, ...newHeaders]),
+  );
+  return [
+    ...members.filter(({ rootId }) => !rootIds.has(rootId)),
+    ...(await listThreadMembers(sql, [...rootIds])),
+  ];
 }
 
 export function updateThreadLinks(sql: Sql, links: ThreadLink[]): Promise<void> {
   return runWithRows(
     sql,
-    (values) => `
-      WITH input (id, root_id, parent_id, depth) AS (${values})
+    (rowQuery) => `
+      WITH input (id, root_id, parent_id, depth) AS (${rowQuery})
       UPDATE headers SET root_id = input.root_id, parent_id = input.parent_id, depth = input.depth
       FROM input WHERE headers.id = input.id`,
     links.map(({ id, rootId, parentId, depth }) => [id, rootId, parentId, depth]),

@@ -3,12 +3,12 @@ import { JSON_LIST, queryValues, runWithRows } from './statements';
 
 export type UnresolvedReference = [headerId: number, messageId: string];
 
-/** Finds the threads in which a header would take one of `messageIds` as its parent. */
-export function listRootIdsReferringTo(sql: Sql, subscriptionId: number, messageIds: string[]) {
+/** Finds the headers that would take one of `messageIds` as their parent. */
+export function listHeaderIdsReferringTo(sql: Sql, subscriptionId: number, messageIds: string[]) {
   // CROSS JOIN fixes the join order, so the cost is independent of the group's size.
   return queryValues<number>(
     sql,
-    `SELECT DISTINCT root_id AS value
+    `SELECT DISTINCT header_id AS value
      FROM unresolved_references AS reference CROSS JOIN headers ON headers.id = header_id
      WHERE reference.message_id IN ${JSON_LIST} AND subscription_id = ?`,
     [JSON.stringify(messageIds), subscriptionId],
@@ -25,7 +25,7 @@ export async function deleteUnresolvedReferences(sql: Sql, headerIds: number[]):
 export function insertUnresolvedReferences(sql: Sql, references: UnresolvedReference[]) {
   return runWithRows(
     sql,
-    (values) => `INSERT OR IGNORE INTO unresolved_references (header_id, message_id) ${values}`,
+    (rowQuery) => `INSERT OR IGNORE INTO unresolved_references (header_id, message_id) ${rowQuery}`,
     references,
   );
 }

@@ -19,6 +19,8 @@ export function convertToByteString(bytes: Uint8Array): ByteString {
 export function convertToBytes(byteString: ByteString): Uint8Array<ArrayBuffer> {
   const byteCount = byteString.length;
   const bytes = new Uint8Array(byteCount);
+  // Native code copies ASCII. The UTF-8 of any other byte is longer, so the text would not fit.
+  if (new TextEncoder().encodeInto(byteString, bytes).read === byteCount) return bytes;
   for (let index = 0; index < byteCount; index++) bytes[index] = byteString.charCodeAt(index);
   return bytes;
 }

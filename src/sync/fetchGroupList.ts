@@ -11,10 +11,13 @@ import {
   type ActiveGroup,
   type GroupDescription,
 } from '../nntp/listGroups';
+import { splitIntoBatches } from '../primitives/splitIntoBatches';
 import type { Services } from './services';
 import { writeInBatches } from './writeInBatches';
 
 const MAX_BATCH_SIZE = 500;
+// Bounds the time for which one sort blocks the JavaScript thread.
+const MAX_SORTED_ENTRY_COUNT = 10_000;
 
 export interface GroupListProgress {
   phase: 'names' | 'descriptions';
@@ -25,6 +28,22 @@ interface GroupListOptions {
   signal?: AbortSignal;
   /** Called after each stored batch. */
   onProgress?(progress: GroupListProgress): void;
+}
+
+/** Servers list groups in any order, and an unsorted batch rewrites one database page per row. */
+function writeInNameOrder<Entry extends ActiveGroup | GroupDescription>(options: {
+  produceItems(addItems: (entries: Entry[]) => void): Promise<void>;
+  writeBatch(entries: Entry[]): Promise<void>;
+}): Promise<void> {
+  return writeInBatches<Entry>({
+    maxBatchSize: MAX_SORTED_ENTRY_COUNT,
+    produceItems: options.produceItems,
+    async writeBatch(entries) {
+      entries.sort((first, second) => (first.rawName < second.rawName ? -1 : 1));
+      for (const batch of splitIntoBatches(entries, MAX_BATCH_SIZE))
+        await options.writeBatch(batch);
+    },
+  });
 }
 
 /** Downloads the group list, then the descriptions. A cancelled download keeps what arrived. */
@@ -39,8 +58,7 @@ export async function fetchGroupList(
   // A set, because a reconnect delivers the first names twice.
   const storedNames = new Set<string>();
 
-  await writeInBatches<ActiveGroup>({
-    maxBatchSize: MAX_BATCH_SIZE,
+  await writeInNameOrder<ActiveGroup>({
     produceItems: (onEntries) => listActiveGroups(client, { onEntries, signal }),
     async writeBatch(groups) {
       await upsertGroupInfos(database, server, groups, listVersion);
@@ -50,8 +68,7 @@ export async function fetchGroupList(
   });
   await deleteUnlistedGroupInfos(database, serverId, listVersion);
 
-  await writeInBatches<GroupDescription>({
-    maxBatchSize: MAX_BATCH_SIZE,
+  await writeInNameOrder<GroupDescription>({
     produceItems: (onEntries) => listDescriptions(client, { onEntries, signal }),
     async writeBatch(descriptions) {
       await updateGroupDescriptions(database, server, descriptions);

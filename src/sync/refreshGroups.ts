@@ -1,7 +1,7 @@
 import type { Sql } from '../database/Database';
 import { listMissingRanges } from '../database/missingRanges';
 import { getServer } from '../database/servers';
-import { listSubscriptions, setRefreshResult } from '../database/subscriptions';
+import { listSubscriptions, setRefreshResults } from '../database/subscriptions';
 import { selectGroups, type GroupSelection } from '../nntp/selectGroups';
 import { hasErrorCode, type AppError } from '../primitives/AppError';
 import type { ByteString } from '../primitives/byteString';
@@ -65,12 +65,11 @@ export async function refreshGroups(
     if (selection?.isSelected === false) errors.set(id, selection.error);
   }
 
-  await database.runTransaction(async (sql) => {
-    for (const { id } of subscriptions) {
-      const error = errors.get(id);
-      if (!error || isGroupRefusal(error)) await setRefreshResult(sql, id, error?.code ?? null);
-    }
+  const results = subscriptions.flatMap(({ id }) => {
+    const error = errors.get(id);
+    return !error || isGroupRefusal(error) ? { id, errorCode: error?.code ?? null } : [];
   });
+  await setRefreshResults(database, results);
   const serverError = [...errors.values()].find((error) => !isGroupRefusal(error));
   if (serverError) throw serverError;
 }

@@ -17,7 +17,6 @@ import { planRefresh } from './planRefresh';
 
 function decodeOverview(overview: Overview, charset: string, fetchedAt: number): NewHeader {
   return {
-    ...decodeHeaderFields(overview.subject, overview.from, charset),
     articleNumber: overview.articleNumber,
     messageId: overview.messageId,
     references: parseReferences(overview.references),
@@ -26,6 +25,7 @@ function decodeOverview(overview: Overview, charset: string, fetchedAt: number):
     byteCount: overview.byteCount,
     lineCount: overview.lineCount,
     groupCount: overview.groupCount,
+    ...decodeHeaderFields(overview.subject, overview.from, charset),
   };
 }
 
