@@ -2,7 +2,7 @@ import type { ByteString } from '../primitives/byteString';
 import { splitIntoBatches } from '../primitives/splitIntoBatches';
 import { deleteBodyTexts } from './bodies';
 import type { Sql } from './Database';
-import { decodeHeaderFields, getTextValues, TEXT_COLUMNS } from './headerText';
+import { createHeaderDecoder, getTextValues, TEXT_COLUMNS } from './headerText';
 import { applyKillFileRules } from './killFileMatching';
 import { queryValues, runWithRows } from './statements';
 import { rebuildThreads } from './storeHeaders';
@@ -19,6 +19,7 @@ interface RawHeaderRow {
 }
 
 function updateTexts(sql: Sql, rows: RawHeaderRow[], charset: string): Promise<void> {
+  const decodeFields = createHeaderDecoder(charset);
   const inputColumns = TEXT_COLUMNS.replace(/\w+/g, 'input.$&');
   return runWithRows(
     sql,
@@ -28,7 +29,7 @@ function updateTexts(sql: Sql, rows: RawHeaderRow[], charset: string): Promise<v
       FROM input WHERE headers.id = input.id`,
     rows.map(({ id, rawSubject, rawFrom }) => [
       id,
-      ...getTextValues(decodeHeaderFields(rawSubject, rawFrom, charset)),
+      ...getTextValues(decodeFields(rawSubject, rawFrom)),
     ]),
   );
 }

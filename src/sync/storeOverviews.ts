@@ -1,6 +1,6 @@
 import { clearArticleNumbers, hasNumberConflict } from '../database/articleNumbers';
 import type { Sql } from '../database/Database';
-import { decodeHeaderFields } from '../database/headerText';
+import { createHeaderDecoder } from '../database/headerText';
 import { subtractMissingRange } from '../database/missingRanges';
 import { getServer } from '../database/servers';
 import { storeHeaders, type NewHeader } from '../database/storeHeaders';
@@ -15,8 +15,10 @@ import type { Overview } from '../nntp/parseOverviewLine';
 import type { NumberRange } from '../primitives/numberRange';
 import { planRefresh } from './planRefresh';
 
-function decodeOverview(overview: Overview, charset: string, fetchedAt: number): NewHeader {
-  return {
+function decodeOverviews(overviews: Overview[], charset: string): NewHeader[] {
+  const decodeFields = createHeaderDecoder(charset);
+  const fetchedAt = Date.now();
+  return overviews.map((overview) => ({
     articleNumber: overview.articleNumber,
     messageId: overview.messageId,
     references: parseReferences(overview.references),
@@ -25,8 +27,8 @@ function decodeOverview(overview: Overview, charset: string, fetchedAt: number):
     byteCount: overview.byteCount,
     lineCount: overview.lineCount,
     groupCount: overview.groupCount,
-    ...decodeHeaderFields(overview.subject, overview.from, charset),
-  };
+    ...decodeFields(overview.subject, overview.from),
+  }));
 }
 
 /** Drops the old numbers and plans the group's current range as if it were newly subscribed. */
@@ -54,8 +56,6 @@ export async function storeOverviews(
     await subtractMissingRange(sql, subscriptionId, range);
   }
 
-  const charset = getEffectiveCharset(subscription);
-  const fetchedAt = Date.now();
-  const headers = overviews.map((overview) => decodeOverview(overview, charset, fetchedAt));
+  const headers = decodeOverviews(overviews, getEffectiveCharset(subscription));
   await storeHeaders(sql, subscriptionId, headers);
 }
