@@ -3,6 +3,7 @@ import { listThreadHeaders, type ArticleHeader } from '../../database/headers';
 import { convertToFailure, type AppError, type Failure } from '../../primitives/AppError';
 import type { AppThunk } from '../../store/createStore';
 import { useAppDispatch } from '../../store/hooks';
+import { splitIntoWindows } from '../download/splitIntoWindows';
 import { loadBodies } from '../headers/bodyActions';
 import { useIsOffline } from '../shell/useIsOffline';
 
@@ -24,7 +25,7 @@ export function getInitialIndex(headers: ArticleHeader[]): number {
 }
 
 /** Fetches forwards from the first unread article, then backwards from it. */
-function loadThreadBodies(
+export function loadThreadBodies(
   { serverId, rootId }: ThreadKey,
   signal: AbortSignal,
 ): AppThunk<FetchResult> {
@@ -34,15 +35,17 @@ function loadThreadBodies(
         ({ isFiltered }) => !isFiltered,
       );
       const initialIndex = getInitialIndex(headers);
-      const messageIds = [
+      const pendingHeaders = [
         ...headers.slice(initialIndex),
         ...headers.slice(0, initialIndex).reverse(),
-      ]
-        .filter(({ bodyState }) => bodyState === 'none' || bodyState === 'error')
-        .map(({ messageId }) => messageId);
-      return {
-        articleErrors: await dispatch(loadBodies(serverId, messageIds, { role: 'bulk', signal })),
-      };
+      ].filter(({ bodyState }) => bodyState === 'none' || bodyState === 'error');
+      const articleErrors = new Map<string, AppError>();
+      for (const windowHeaders of splitIntoWindows(pendingHeaders)) {
+        const messageIds = windowHeaders.map(({ messageId }) => messageId);
+        const errors = await dispatch(loadBodies(serverId, messageIds, { role: 'bulk', signal }));
+        for (const [messageId, error] of errors) articleErrors.set(messageId, error);
+      }
+      return { articleErrors };
     } catch (error) {
       return { failure: convertToFailure(error) };
     }

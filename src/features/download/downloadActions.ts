@@ -55,7 +55,8 @@ function downloadQueuedGroups(serverId: string, download: Download): AppThunk {
       const bodyStates: BodyState[] = download.isAutomatic ? ['none'] : ['none', 'error'];
       const bodies = await listPendingBodies(database, download.queuedSubscriptionIds, bodyStates);
       dispatch(downloadCountsAdded({ serverId, totalCount: bodies.length }));
-      for (const headerIds of splitIntoWindows(bodies)) {
+      for (const windowBodies of splitIntoWindows(bodies)) {
+        const headerIds = windowBodies.map(({ headerId }) => headerId);
         await dispatch(downloadWindow(serverId, headerIds, signal));
       }
     });
