@@ -8,7 +8,14 @@ export const INN_BIN_DIRECTORY = '/usr/lib/news/bin';
 const STATE_DIRECTORIES = ['etc', 'db', 'log', 'run', 'tmp', 'spool', 'filter'];
 const SPOOL_DIRECTORIES = ['articles', 'overview', 'incoming', 'outgoing'];
 
-function formatServerSettings(directory: string, feedPort: number): string {
+/** Parameters of inn.conf. */
+export type InnSettings = Record<string, string | number>;
+
+function formatServerSettings(
+  directory: string,
+  feedPort: number,
+  extraSettings: InnSettings,
+): string {
   const settings = {
     domain: 'bobbin.invalid',
     pathhost: 'inn.bobbin.invalid',
@@ -28,6 +35,7 @@ function formatServerSettings(directory: string, feedPort: number): string {
     pathnews: directory,
     pathbin: INN_BIN_DIRECTORY,
     ...Object.fromEntries(STATE_DIRECTORIES.map((name) => [`path${name}`, `${directory}/${name}`])),
+    ...extraSettings,
   };
   return Object.entries(settings)
     .map(([name, value]) => `${name}: ${value}`)
@@ -38,11 +46,15 @@ function formatAccessRule(username: string, rights: 'R' | 'RP'): string {
   return `access ${username} {\n users: ${username}\n newsgroups: *\n access: ${rights}\n}\n`;
 }
 
-function getFileContents(directory: string, feedPort: number): Record<string, string> {
+function getFileContents(
+  directory: string,
+  feedPort: number,
+  extraSettings: InnSettings,
+): Record<string, string> {
   const anonymousAuth = 'auth all {\n hosts: 127.0.0.1\n default: anonymous\n}\n';
   const hashPassword = (password: string) => execFileSync('openssl', ['passwd', '-6', password]);
   return {
-    'etc/inn.conf': formatServerSettings(directory, feedPort),
+    'etc/inn.conf': formatServerSettings(directory, feedPort, extraSettings),
     'etc/newsfeeds': 'ME:!*::',
     'etc/incoming.conf': 'peer ME {\n hostname: 127.0.0.1\n}',
     'etc/storage.conf': 'method tradspool {\n newsgroups: *\n class: 0\n}',
@@ -73,11 +85,17 @@ export function formatActiveLine(groupName: string, status: string): string {
 }
 
 /** Fills `directory` with an empty server's files and a self-signed certificate for localhost. */
-export function writeInnConfiguration(directory: string, feedPort: number): void {
+export function writeInnConfiguration(
+  directory: string,
+  feedPort: number,
+  extraSettings: InnSettings,
+): void {
   for (const name of [...STATE_DIRECTORIES, ...SPOOL_DIRECTORIES.map((name) => `spool/${name}`)]) {
     mkdirSync(path.join(directory, name));
   }
-  for (const [name, content] of Object.entries(getFileContents(directory, feedPort))) {
+  for (const [name, content] of Object.entries(
+    getFileContents(directory, feedPort, extraSettings),
+  )) {
     writeFileSync(path.join(directory, name), content && `${content}\n`);
   }
   const certificateRequest =

@@ -1,12 +1,16 @@
 import { execFileSync, spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { appendFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Endpoint } from '../../src/adapters/types';
 import type { ByteString } from '../../src/primitives/byteString';
 import { feedArticles } from './feedArticles';
-import { formatActiveLine, INN_BIN_DIRECTORY, writeInnConfiguration } from './innConfiguration';
+import {
+  formatActiveLine,
+  INN_BIN_DIRECTORY,
+  writeInnConfiguration,
+  type InnSettings,
+} from './innConfiguration';
 import { findFreePort, waitForPort } from './loopbackPorts';
 
 export interface InnGroup {
@@ -16,10 +20,10 @@ export interface InnGroup {
 }
 
 /** Starts a private INN on loopback in a temporary directory. Needs Debian's inn2 and root. */
-export async function startInn() {
+export async function startInn(extraSettings: InnSettings = {}) {
   const directory = mkdtempSync(path.join(tmpdir(), 'bobbin-inn-'));
   const feedPort = await findFreePort();
-  writeInnConfiguration(directory, feedPort);
+  writeInnConfiguration(directory, feedPort, extraSettings);
 
   // Debian's innd runs only under the news account.
   const processOptions = {
