@@ -1,6 +1,7 @@
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import type { Database } from '../database/Database';
 import { convertToFailure, type Failure } from '../primitives/AppError';
+import { TaskQueue } from '../primitives/TaskQueue';
 import type { Services } from '../sync/services';
 
 export const ALL_TAGS = [
@@ -15,12 +16,18 @@ export const ALL_TAGS = [
   'Count',
 ] as const;
 
+const CANCELLED_FAILURE: Failure = { code: 'cancelled', detail: '' };
+
+const baseQuery = fakeBaseQuery<Failure>();
+
+export type BaseQuery = typeof baseQuery;
+
 /**
  * Features inject their endpoints here. An endpoint only reads local storage: RTK Query defers
  * invalidation while any request is pending, so writes and network operations are thunks.
  */
 export const baseApi = createApi({
-  baseQuery: fakeBaseQuery<Failure>(),
+  baseQuery,
   tagTypes: ALL_TAGS,
   // SQLite is the cache. The store holds only what a mounted screen shows.
   keepUnusedDataFor: 0,
@@ -47,4 +54,19 @@ export function createDatabaseQuery<Argument, Result>(
   read: (database: Database, argument: Argument) => Promise<Result>,
 ) {
   return createServicesQuery(({ database }, argument: Argument) => read(database, argument));
+}
+
+/**
+ * Like createDatabaseQuery, for a table scan whose argument changes with each typed key. One scan
+ * runs at a time, and a waiting scan is dropped once no component needs its result.
+ */
+export function createScanQuery<Argument, Result>(
+  scan: (database: Database, argument: Argument) => Promise<Result>,
+) {
+  const runScan = createDatabaseQuery(scan);
+  const queue = new TaskQueue();
+  return (argument: Argument, api: BaseQueryApi) =>
+    queue.enqueueTask(async () =>
+      api.signal.aborted ? { error: CANCELLED_FAILURE } : runScan(argument, api),
+    );
 }

@@ -1,7 +1,8 @@
 import { listThreadsByRootId } from '../../database/threads';
 import { baseApi, createDatabaseQuery } from '../../store/baseApi';
+import { createResultHook } from '../../store/resultHooks';
 
-export const { useGetIsWatchedQuery } = baseApi.injectEndpoints({
+const conversationApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getIsWatched: build.query<boolean, number>({
       queryFn: createDatabaseQuery(async (sql, rootId) => {
@@ -12,3 +13,5 @@ export const { useGetIsWatchedQuery } = baseApi.injectEndpoints({
     }),
   }),
 });
+
+export const useGetIsWatchedQuery = createResultHook(conversationApi.useGetIsWatchedQuery);

@@ -6,7 +6,8 @@ import {
   type GroupInfo,
 } from '../../database/groupInfos';
 import type { ByteString } from '../../primitives/byteString';
-import { baseApi, createDatabaseQuery } from '../../store/baseApi';
+import { baseApi, createScanQuery } from '../../store/baseApi';
+import { createPagesHook, createResultHook } from '../../store/resultHooks';
 
 export const groupInfosApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -15,16 +16,19 @@ export const groupInfosApi = baseApi.injectEndpoints({
         initialPageParam: '',
         getNextPageParam: (page) => page[GROUP_PAGE_SIZE - 1]?.rawName,
       },
-      queryFn: createDatabaseQuery((sql, { queryArg, pageParam }) =>
+      queryFn: createScanQuery((sql, { queryArg, pageParam }) =>
         listGroupInfos(sql, queryArg, pageParam),
       ),
       providesTags: ['GroupInfo'],
     }),
     countGroupInfos: build.query<number, GroupFilter>({
-      queryFn: createDatabaseQuery(countGroupInfos),
+      queryFn: createScanQuery(countGroupInfos),
       providesTags: ['GroupInfo'],
     }),
   }),
 });
 
-export const { useListGroupInfosInfiniteQuery, useCountGroupInfosQuery } = groupInfosApi;
+export const useListGroupInfosInfiniteQuery = createPagesHook(
+  groupInfosApi.useListGroupInfosInfiniteQuery,
+);
+export const useCountGroupInfosQuery = createResultHook(groupInfosApi.useCountGroupInfosQuery);

@@ -4,6 +4,7 @@ import {
   type Subscription,
 } from '../../database/subscriptions';
 import { baseApi, createDatabaseQuery } from '../../store/baseApi';
+import { createResultHook } from '../../store/resultHooks';
 
 const groupsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -18,4 +19,5 @@ const groupsApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useListSubscriptionsQuery, useGetSubscriptionQuery } = groupsApi;
+export const useListSubscriptionsQuery = createResultHook(groupsApi.useListSubscriptionsQuery);
+export const useGetSubscriptionQuery = createResultHook(groupsApi.useGetSubscriptionQuery);

@@ -2,7 +2,8 @@ import { listHeaderPage, type HeaderScope } from '../../database/headerLists';
 import { getHeader, listThreadHeaders, type ArticleHeader } from '../../database/headers';
 import { FIRST_PAGE_CURSOR, PAGE_SIZE, type PageCursor } from '../../database/paging';
 import { listThreadPage, type Thread, type ThreadScope } from '../../database/threads';
-import { baseApi, createDatabaseQuery } from '../../store/baseApi';
+import { baseApi, createDatabaseQuery, createScanQuery } from '../../store/baseApi';
+import { createPagesHook, createResultHook } from '../../store/resultHooks';
 
 /** Every cached ArticleHeader and Thread is in one of these endpoints; see patchCachedRows. */
 export const headersApi = baseApi.injectEndpoints({
@@ -28,7 +29,7 @@ export const headersApi = baseApi.injectEndpoints({
           return lastHeader && { date: lastHeader.date, id: lastHeader.id };
         },
       },
-      queryFn: createDatabaseQuery((sql, { queryArg, pageParam }) =>
+      queryFn: createScanQuery((sql, { queryArg, pageParam }) =>
         listHeaderPage(sql, queryArg, pageParam),
       ),
       providesTags: ['Header'],
@@ -44,9 +45,7 @@ export const headersApi = baseApi.injectEndpoints({
   }),
 });
 
-export const {
-  useListThreadsInfiniteQuery,
-  useListHeadersInfiniteQuery,
-  useListThreadHeadersQuery,
-  useGetHeaderQuery,
-} = headersApi;
+export const useListThreadsInfiniteQuery = createPagesHook(headersApi.useListThreadsInfiniteQuery);
+export const useListHeadersInfiniteQuery = createPagesHook(headersApi.useListHeadersInfiniteQuery);
+export const useListThreadHeadersQuery = createResultHook(headersApi.useListThreadHeadersQuery);
+export const useGetHeaderQuery = createResultHook(headersApi.useGetHeaderQuery);

@@ -9,6 +9,7 @@ import {
 import { FIRST_PAGE_CURSOR, PAGE_SIZE, type PageCursor } from '../../database/paging';
 import { getPlainText } from '../../mime/getPlainText';
 import { baseApi, createDatabaseQuery } from '../../store/baseApi';
+import { createResultHook } from '../../store/resultHooks';
 import { readArticle, type ArticleLocator } from '../../sync/readArticle';
 import { getBodyTag } from '../headers/bodyActions';
 import { createExcerpt } from './createExcerpt';
@@ -44,9 +45,6 @@ const inboxApi = baseApi.injectEndpoints({
   }),
 });
 
-export const {
-  useListInboxHeadersInfiniteQuery,
-  useCountUnreadRepliesQuery,
-  useListSentDraftsQuery,
-  useGetExcerptQuery,
-} = inboxApi;
+export const { useListInboxHeadersInfiniteQuery, useListSentDraftsQuery, useGetExcerptQuery } =
+  inboxApi;
+export const useCountUnreadRepliesQuery = createResultHook(inboxApi.useCountUnreadRepliesQuery);

@@ -9,7 +9,7 @@ import {
   type KillFileRule,
   type KillFileScope,
 } from '../../database/killFileRules';
-import { baseApi, createDatabaseQuery } from '../../store/baseApi';
+import { baseApi, createDatabaseQuery, createScanQuery } from '../../store/baseApi';
 
 interface KillFile {
   rules: KillFileRule[];
@@ -26,7 +26,7 @@ const killFileApi = baseApi.injectEndpoints({
       providesTags: ['KillFileRule', 'Subscription'],
     }),
     previewKillFileRule: build.query<KillFilePreview, KillFileCriteria>({
-      queryFn: createDatabaseQuery(previewKillFileRule),
+      queryFn: createScanQuery(previewKillFileRule),
       providesTags: ['Header'],
     }),
   }),

@@ -1,5 +1,6 @@
 import { getServer, listServers, type Server } from '../../database/servers';
 import { baseApi, createDatabaseQuery } from '../../store/baseApi';
+import { createResultHook } from '../../store/resultHooks';
 
 const serversApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -14,4 +15,5 @@ const serversApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useListServersQuery, useGetServerQuery } = serversApi;
+export const useListServersQuery = createResultHook(serversApi.useListServersQuery);
+export const useGetServerQuery = createResultHook(serversApi.useGetServerQuery);
