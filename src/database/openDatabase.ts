@@ -26,6 +26,8 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = NORMAL;
     PRAGMA foreign_keys = ON;
+    PRAGMA cache_size = -16000;
+    PRAGMA temp_store = MEMORY;
   `);
   const database = new Database(connection);
   for (const [index, migration] of MIGRATIONS.entries()) {
