@@ -1,5 +1,12 @@
 import type { Endpoint, NetworkMonitor, NetworkState, OpenSocket } from '../../src/adapters/types';
+import type { ByteString } from '../../src/primitives/byteString';
 import type { FakeNntpServer } from './FakeNntpServer';
+
+/** No socket receives more data once `receivedByteCount` has reached `byteOffset`. */
+export interface Outage {
+  fault: 'drop' | 'stall';
+  byteOffset: number;
+}
 
 /** Connects sockets to fake servers in memory. It uses no timers, so fake timers do not stall it. */
 export class FakeNetwork implements NetworkMonitor {
@@ -8,6 +15,10 @@ export class FakeNetwork implements NetworkMonitor {
   readonly openedEndpoints: Endpoint[] = [];
   /** Counts the writes that follow received data on the same socket. */
   roundTripCount = 0;
+  receivedByteCount = 0;
+  /** The value of `receivedByteCount` at the start of each response. */
+  readonly responseOffsets: number[] = [];
+  outage: Outage | null = null;
   private state: NetworkState = { isOffline: false, isWifi: true };
   private readonly listeners = new Set<() => void>();
 
@@ -29,15 +40,20 @@ export class FakeNetwork implements NetworkMonitor {
     const deliverEvent = (emitEvent: () => void) =>
       void Promise.resolve().then(() => isClosed || emitEvent());
 
+    const receiveData = (data: ByteString) => {
+      const chunk = data.slice(0, (this.outage?.byteOffset ?? Infinity) - this.receivedByteCount);
+      this.responseOffsets.push(this.receivedByteCount);
+      this.receivedByteCount += chunk.length;
+      hasReceivedData = true;
+      if (chunk !== '') handlers.onData(chunk);
+      if (chunk.length < data.length && this.outage?.fault === 'drop') handlers.onClose();
+    };
+
     this.openedEndpoints.push(endpoint);
     const server = this.serversByHost.get(endpoint.host);
     deliverEvent(server ? handlers.onConnect : () => handlers.onClose('Connection refused'));
     const connection = server?.acceptConnection({
-      write: (data) =>
-        deliverEvent(() => {
-          hasReceivedData = true;
-          handlers.onData(data);
-        }),
+      write: (data) => deliverEvent(() => receiveData(data)),
       close: () => deliverEvent(() => handlers.onClose()),
     });
     return {

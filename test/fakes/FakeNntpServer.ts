@@ -12,6 +12,8 @@ export interface Transport {
 export interface Override {
   /** Sent in place of executing the command, followed by CRLF. */
   response?: ByteString;
+  /** Yields chunks to send in place of executing the command, until the client disconnects. */
+  generateChunks?(): Iterable<ByteString>;
   /** The response, and every later one on the connection, waits for this promise. */
   delayUntil?: Promise<unknown>;
   /** Executes the command, sends `afterByteCount` bytes, then closes or falls silent. */
@@ -73,11 +75,20 @@ export class FakeNntpServer implements FakeServerState {
     let articleLines: ByteString[] | null = null;
     let hasFaulted = false;
 
+    const sendChunks = async (chunks: Iterable<ByteString>) => {
+      for await (const chunk of chunks) {
+        if (!this.openConnections.has(transport)) return;
+        transport.write(chunk);
+      }
+    };
+
     const respond = async (command: ByteString, executeCommand: () => ByteString) => {
       if (hasFaulted) return;
       this.commands.push(command);
-      const { response, delayUntil, fault, afterByteCount = 0 } = this.takeOverride(command);
+      const override = this.takeOverride(command);
+      const { response, generateChunks, delayUntil, fault, afterByteCount = 0 } = override;
       await delayUntil;
+      if (generateChunks) return sendChunks(generateChunks());
       const data = `${response ?? executeCommand()}\r\n`;
       if (data.startsWith('340')) articleLines = [];
       hasFaulted = fault !== undefined;
