@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
-import { Text as NativeText, ScrollView } from 'react-native';
+import { Text as NativeText } from 'react-native';
 import { Text, type TextAppearance } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import type { TextBlock } from './bodyBlock';
-import { isRightToLeft } from './isRightToLeft';
+import { CodeScrollView } from './CodeScrollView';
+import { getDirectionStyle } from './getDirectionStyle';
 import { getQuoteColor } from './QuoteBars';
 import { splitAtLinks } from './splitAtLinks';
 
@@ -24,9 +25,9 @@ function getAppearance({ kind, quoteDepth, isFixedWidth }: TextBlock): TextAppea
 export function BlockText({ block, onLinkPress }: BlockTextProps) {
   const styles = useStyles();
   const spans = useMemo(() => splitAtLinks(block.text), [block.text]);
-  const isMirrored = !block.isFixedWidth && isRightToLeft(block.text);
+  const directionStyle = !block.isFixedWidth && getDirectionStyle(block.text);
   const content = (
-    <Text selectable {...getAppearance(block)} style={isMirrored && styles.rightToLeft}>
+    <Text selectable {...getAppearance(block)} style={directionStyle}>
       {spans.map(({ text, url }, index) =>
         url ? (
           <NativeText key={index} role="link" style={styles.link} onPress={() => onLinkPress(url)}>
@@ -40,20 +41,9 @@ export function BlockText({ block, onLinkPress }: BlockTextProps) {
   );
   if (!block.isFixedWidth) return content;
   // The key resets the scroll offset when a list recycles the row.
-  return (
-    <ScrollView
-      key={block.key}
-      horizontal
-      tabIndex={0}
-      alwaysBounceHorizontal={false}
-      persistentScrollbar
-    >
-      {content}
-    </ScrollView>
-  );
+  return <CodeScrollView key={block.key}>{content}</CodeScrollView>;
 }
 
 const useStyles = createStyles((colors) => ({
   link: { color: colors.violet, textDecorationLine: 'underline' },
-  rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
 }));

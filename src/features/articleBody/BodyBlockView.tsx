@@ -8,6 +8,7 @@ import { createStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { BlockText } from './BlockText';
 import type { BodyBlock, QuoteToggleBlock } from './bodyBlock';
+import { isRightToLeft } from './isRightToLeft';
 import { BLOCK_GAP, QuoteBars } from './QuoteBars';
 
 interface BodyBlockViewProps {
@@ -49,7 +50,7 @@ export const BodyBlockView = memo(function BodyBlockView({
     );
   }
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isRightToLeft(block.text) && styles.mirroredRow]}>
       <QuoteBars quoteDepth={block.quoteDepth} gapDepth={block.gapDepth} />
       <View style={[styles.content, gapStyle, block.hasRule && styles.rule]}>
         <BlockText block={block} onLinkPress={onLinkPress} />
@@ -59,7 +60,8 @@ export const BodyBlockView = memo(function BodyBlockView({
 });
 
 const useStyles = createStyles((colors) => ({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', gap: 10 },
+  mirroredRow: { flexDirection: 'row-reverse' },
   content: { flex: 1 },
   gap: { marginTop: BLOCK_GAP },
   rule: { paddingTop: BLOCK_GAP, borderTopWidth: 1, borderColor: colors.border },

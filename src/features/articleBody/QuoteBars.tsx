@@ -30,6 +30,6 @@ export function QuoteBars({ quoteDepth, gapDepth }: Pick<BodyBlock, 'quoteDepth'
 }
 
 const styles = StyleSheet.create({
-  bar: { width: 3, marginRight: 10 },
+  bar: { width: 3 },
   belowGap: { marginTop: BLOCK_GAP },
 });

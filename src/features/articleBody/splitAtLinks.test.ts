@@ -13,12 +13,15 @@ test.each([
   expect(splitAtLinks(text).flatMap(({ url }) => url ?? [])).toEqual([expectedUrl]);
 });
 
-test.each(['<a1@example.org>', 'Edit main.cc', 'x = 1; //example.org', 'Good news: it works'])(
-  'finds no link in "%s"',
-  (text) => {
-    expect(splitAtLinks(text)).toEqual([{ text }]);
-  },
-);
+test.each([
+  '<a1@example.org>',
+  'Edit main.cc',
+  'x = 1; //example.org',
+  'Good news: it works',
+  'ftp://example.org/faq.txt',
+])('finds no link in "%s"', (text) => {
+  expect(splitAtLinks(text)).toEqual([{ text }]);
+});
 
 test('keeps the text around a link', () => {
   const spans = splitAtLinks('See https://example.org now');

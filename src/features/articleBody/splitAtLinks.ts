@@ -18,6 +18,8 @@ const newsSchema = {
 // Fuzzy matching would link Message-IDs and file names such as main.cc, and "//" would link comments.
 const linkify = new LinkifyIt({ fuzzyEmail: false, fuzzyLink: false })
   .add('//', null)
+  // useOpenLink refuses this scheme.
+  .add('ftp:', null)
   .add('news:', newsSchema)
   .add('snews:', newsSchema)
   .add('nntp:', newsSchema)

@@ -3,10 +3,10 @@ import { EmptyState } from '../../ui/EmptyState';
 import { getFailurePresentation, type FailureProps } from './getFailurePresentation';
 
 /** A failure in place of the content. */
-export function FailureState(props: FailureProps) {
+export function FailureState({ isCompact, ...props }: FailureProps & { isCompact?: boolean }) {
   const { action, ...presentation } = getFailurePresentation(props);
   return (
-    <EmptyState {...presentation}>
+    <EmptyState {...presentation} isCompact={isCompact}>
       {action && <Button variant="secondary" {...action} />}
     </EmptyState>
   );

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -87,10 +88,13 @@ export function ImageViewer(props: ImageViewerProps) {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      // On iOS the default is portrait only.
+      supportedOrientations={['portrait', 'landscape']}
       aria-label="Picture"
       onRequestClose={props.onClose}
     >
       <StatusBar style="light" />
+      <NavigationBar style="light" />
       <ThemeProvider appearance="dark" textScale={textScale}>
         {/* On Android a modal is outside the app's gesture root. */}
         <GestureHandlerRootView onAccessibilityEscape={props.onClose}>

@@ -18,8 +18,12 @@ export function ViewerHeader({ image, onClose }: { image: ImageAttachment; onClo
   const insets = useSafeAreaInsets();
   const runAction = useRunAction();
   const { width, height } = image.dimensions;
+  const safePadding = {
+    paddingTop: insets.top + 8,
+    paddingHorizontal: Math.max(insets.left, insets.right, GUTTER),
+  };
   return (
-    <View style={[styles.bar, { paddingTop: insets.top + 8 }]}>
+    <View style={[styles.bar, safePadding]}>
       <IconButton label="Close picture" icon={XIcon} onPress={onClose} />
       <View style={styles.titles}>
         <Text role="heading" variant="barTitle" maxScale={CONTROL_MAX_SCALE} numberOfLines={1}>
@@ -75,7 +79,6 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     gap: 10,
     paddingVertical: 12,
-    paddingHorizontal: GUTTER,
     backgroundColor: colors.backdrop,
   },
   titles: { flex: 1 },

@@ -5,82 +5,73 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import type { ArticleHeader } from '../../database/headers';
-import { Card, Divider } from '../../ui/Card';
+import { Card } from '../../ui/Card';
 import { formatDateTime, joinDetails } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { RowButton } from '../../ui/RowButton';
 import { Text } from '../../ui/Text';
 import { GUTTER, MIN_TOUCH_SIZE, radii } from '../../ui/tokens';
-import { useSwipeGesture } from '../../ui/useSwipeGesture';
+import { useSwipeGesture, type SwipeDirection } from '../../ui/useSwipeGesture';
 import { useArticleContent } from '../article/useArticleContent';
+import { getDirectionStyle } from '../articleBody/getDirectionStyle';
+import { useRunAction } from '../errors/useRunAction';
 import { getSenderLabel, getSubjectLabel } from '../headers/headerLabels';
 import { HeaderMarks } from '../headers/HeaderMarks';
 import { SenderAvatar } from '../headers/SenderAvatar';
-import { listHeaderDetails, type HeaderDetail } from './listHeaderDetails';
+import { dismissHint } from '../hints/hintActions';
+import { HeaderDetails, MAX_HEADER_SCALE } from './HeaderDetails';
+import { listHeaderDetails } from './listHeaderDetails';
 import { useGetParentQuery } from './messageApi';
 import { ParentChip } from './ParentChip';
 import type { MessageNavigation } from './useMessageNavigation';
-
-const SWIPE_ACTIONS = [
-  { name: 'next', label: 'Next message' },
-  { name: 'previous', label: 'Previous message' },
-];
 
 interface SenderButtonProps {
   header: ArticleHeader;
   isExpanded: boolean;
   onPress(): void;
+  onMove: MessageNavigation['showAdjacentMessage'];
 }
 
-function SenderButton({ header, isExpanded, onPress }: SenderButtonProps) {
+function SenderButton({ header, isExpanded, onPress, onMove }: SenderButtonProps) {
   const senderLabel = getSenderLabel(header);
   const metadata = joinDetails(formatDateTime(header.date), header.groupName);
+  const maxLineCount = isExpanded ? undefined : 1;
   return (
     <RowButton
       label={joinDetails(isExpanded ? 'Hide details' : 'Show details', senderLabel, metadata)}
+      actions={[
+        { label: 'Next message', onPress: () => onMove('next') },
+        { label: 'Previous message', onPress: () => onMove('previous') },
+      ]}
       onPress={onPress}
       style={styles.sender}
     >
       <SenderAvatar sender={header} size={40} />
       <View style={styles.texts}>
         <View style={styles.senderLine}>
-          <Text font="bold" numberOfLines={2} style={styles.shrinkingText}>
+          <Text
+            font="bold"
+            maxScale={MAX_HEADER_SCALE}
+            numberOfLines={maxLineCount}
+            style={styles.senderName}
+          >
             {senderLabel}
           </Text>
           <HeaderMarks isOwn={header.isOwn} isFavourite={false} />
-          <Icon icon={isExpanded ? CaretUpIcon : CaretDownIcon} size={12} color="muted" />
+          <View>
+            <Icon icon={isExpanded ? CaretUpIcon : CaretDownIcon} size={12} color="muted" />
+          </View>
         </View>
-        <Text variant="metadata" color="muted" numberOfLines={isExpanded ? undefined : 2}>
+        <Text
+          variant="metadata"
+          color="muted"
+          maxScale={MAX_HEADER_SCALE}
+          numberOfLines={maxLineCount}
+        >
           {metadata}
         </Text>
       </View>
     </RowButton>
-  );
-}
-
-function DetailRows({ details, isExpanded }: { details: HeaderDetail[]; isExpanded: boolean }) {
-  if (details.length === 0) return null;
-  return (
-    <>
-      <Divider />
-      <View style={styles.details}>
-        {details.map(({ label, value }) => (
-          <View key={label} style={styles.detail}>
-            <Text variant="metadata" color="muted" style={styles.detailLabel}>
-              {label}
-            </Text>
-            <Text
-              variant="metadata"
-              selectable={isExpanded}
-              numberOfLines={isExpanded ? undefined : 2}
-              style={styles.shrinkingText}
-            >
-              {value}
-            </Text>
-          </View>
-        ))}
-      </View>
-    </>
   );
 }
 
@@ -92,13 +83,17 @@ export function HeaderCard({
   navigation: MessageNavigation;
 }) {
   const { showAdjacentMessage, showParent } = navigation;
+  const runAction = useRunAction();
   const { content } = useArticleContent(header);
   const { currentData: parent } = useGetParentQuery(header.id);
   const [isExpanded, setIsExpanded] = useState(false);
-  const { gesture, swipeStyle } = useSwipeGesture({
-    testId: 'swipe-header-card',
-    onSwipe: (direction) => showAdjacentMessage(direction === 'left' ? 'next' : 'previous'),
-  });
+
+  function onSwipe(direction: SwipeDirection) {
+    void runAction(dismissHint('headerCard'));
+    void showAdjacentMessage(direction === 'left' ? 'next' : 'previous');
+  }
+
+  const { gesture, swipeStyle } = useSwipeGesture({ testId: 'swipe-header-card', onSwipe });
   // The overview is decoded in the group's charset; the body adds the article's own label.
   const { subject, fromName } = content ?? header;
   const details = content ? listHeaderDetails(header, content) : [];
@@ -114,11 +109,9 @@ export function HeaderCard({
           <Text
             role="heading"
             variant="heading"
-            numberOfLines={isExpanded ? undefined : 5}
-            accessibilityActions={SWIPE_ACTIONS}
-            onAccessibilityAction={({ nativeEvent }) =>
-              showAdjacentMessage(nativeEvent.actionName === 'next' ? 'next' : 'previous')
-            }
+            numberOfLines={isExpanded ? undefined : 3}
+            maxScale={MAX_HEADER_SCALE}
+            style={getDirectionStyle(subject)}
           >
             {getSubjectLabel({ subject })}
           </Text>
@@ -127,10 +120,11 @@ export function HeaderCard({
               header={{ ...header, fromName }}
               isExpanded={isExpanded}
               onPress={() => setIsExpanded(!isExpanded)}
+              onMove={showAdjacentMessage}
             />
             {parent && <ParentChip parent={parent} onOpen={showParent} />}
           </View>
-          <DetailRows details={isExpanded ? expandedDetails : details} isExpanded={isExpanded} />
+          <HeaderDetails details={isExpanded ? expandedDetails : details} isExpanded={isExpanded} />
         </Card>
       </Animated.View>
     </GestureDetector>
@@ -150,8 +144,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   senderLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  shrinkingText: { flexShrink: 1 },
-  details: { gap: 4, paddingTop: 2 },
-  detail: { flexDirection: 'row', gap: 8 },
-  detailLabel: { minWidth: 84 },
+  senderName: { flexShrink: 1, minWidth: 0 },
 });

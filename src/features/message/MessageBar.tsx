@@ -9,10 +9,11 @@ import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ArticleHeader } from '../../database/headers';
+import { playLightHaptic } from '../../ui/haptics';
 import { Icon } from '../../ui/Icon';
 import type { IconButtonProps } from '../../ui/IconButton';
 import { CONTROL_MAX_SCALE, Text } from '../../ui/Text';
-import { createStyles } from '../../ui/theme';
+import { createStyles, useTheme } from '../../ui/theme';
 import { MIN_TOUCH_SIZE, radii } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useRunAction } from '../errors/useRunAction';
@@ -32,14 +33,17 @@ function BarButton({
   onPress,
 }: IconButtonProps) {
   const styles = useStyles();
+  const { isNarrow } = useTheme();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, variant === 'primary' && styles.primaryButton]}
+      style={styles.button}
     >
-      <Icon icon={icon} size={22} color={color} weight={weight} />
+      <View style={variant === 'primary' && [styles.disc, isNarrow && styles.narrowDisc]}>
+        <Icon icon={icon} size={isNarrow ? 20 : 22} color={color} weight={weight} />
+      </View>
     </Touchable>
   );
 }
@@ -58,6 +62,12 @@ export function MessageBar({
   const markRead = useMarkRead();
   const { data: server } = useGetServerQuery(header.serverId);
   const isPostingForbidden = server?.isPostingAllowed === false;
+
+  function changeFavourite() {
+    playLightHaptic();
+    void runAction(toggleFavourite(header));
+  }
+
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 10) }]}>
       {isPostingForbidden && (
@@ -100,7 +110,7 @@ export function MessageBar({
           icon={StarIcon}
           color={header.isFavourite ? 'star' : 'text'}
           weight={header.isFavourite ? 'fill' : 'regular'}
-          onPress={() => runAction(toggleFavourite(header))}
+          onPress={changeFavourite}
         />
         <BarButton
           label="Reply"
@@ -140,7 +150,8 @@ const useStyles = createStyles((colors) => ({
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.pill,
   },
-  primaryButton: { backgroundColor: colors.accent },
+  disc: { padding: 11, borderRadius: radii.pill, backgroundColor: colors.accent },
+  // The buttons fill a narrow screen, and a full-size disc would touch its edge.
+  narrowDisc: { marginRight: 6, padding: 7 },
 }));

@@ -33,7 +33,7 @@ export function MessageBody({ header, options, heading }: MessageBodyProps) {
   if (content?.html && layout === 'formatted' && !isRot13) {
     return (
       <>
-        <ScrollView alwaysBounceVertical={false} style={styles.fixedHeading}>
+        <ScrollView alwaysBounceVertical={false} scrollsToTop={false} style={styles.fixedHeading}>
           {heading}
         </ScrollView>
         <HtmlArticle html={content.html} attachments={content.attachments} onLinkPress={openLink} />
@@ -46,6 +46,7 @@ export function MessageBody({ header, options, heading }: MessageBodyProps) {
       const message = error.code === 'offline' ? OFFLINE_MESSAGE : undefined;
       return (
         <FailureState
+          isCompact
           failure={error}
           message={message}
           serverId={serverId}

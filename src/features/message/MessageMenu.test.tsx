@@ -21,6 +21,15 @@ test('Mark unread reverts the read state', async () => {
   expect(await getHeader('a')).toMatchObject({ isRead: false });
 });
 
+test('Mute sender filters the article, which stays on screen', async () => {
+  const { getHeader } = await renderArticle();
+
+  await chooseMenuItem('Mute sender');
+
+  expect(await getHeader('a')).toMatchObject({ isFiltered: true });
+  expect(screen.getByText('Hello')).toBeOnTheScreen();
+});
+
 test('Original layout shows the quote marks as sent', async () => {
   await renderArticle('> Question\nAnswer');
 

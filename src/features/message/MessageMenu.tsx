@@ -1,8 +1,8 @@
 import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
 import { CodeIcon } from 'phosphor-react-native/src/icons/Code';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
+import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { ShuffleIcon } from 'phosphor-react-native/src/icons/Shuffle';
 import { TextAlignLeftIcon } from 'phosphor-react-native/src/icons/TextAlignLeft';
@@ -14,6 +14,7 @@ import { useReplyMenuItems } from '../compose/useReplyMenuItems';
 import { useRunAction } from '../errors/useRunAction';
 import { changeReadState } from '../headers/headerActions';
 import { getSenderLabel, getSubjectLabel } from '../headers/headerLabels';
+import { useKillFileMenuItems } from '../killFile/useKillFileMenuItems';
 import { openConversation } from '../shell/routes';
 import { formatSharedText } from './formatSharedText';
 import { useShownText } from './useShownText';
@@ -31,6 +32,7 @@ export function MessageMenu({ header, options, onChangeOptions, onClose }: Messa
   const { sharing } = useAdapters();
   const runAction = useRunAction();
   const replyItems = useReplyMenuItems(header);
+  const killFileItems = useKillFileMenuItems(header, ['sender', 'thread']);
   const { text, error } = useShownText(header, options);
   // A body that cannot be decoded still has a source to view.
   const hasBody = text !== null || error !== undefined;
@@ -83,7 +85,7 @@ export function MessageMenu({ header, options, onChangeOptions, onClose }: Messa
         },
         {
           label: header.isRead ? 'Mark unread' : 'Mark read',
-          icon: header.isRead ? CircleIcon : CheckIcon,
+          icon: header.isRead ? EnvelopeSimpleIcon : CheckIcon,
           onPress: toggleReadState,
         },
         ...(hasBody ? viewItems : []),
@@ -93,6 +95,7 @@ export function MessageMenu({ header, options, onChangeOptions, onClose }: Messa
           icon: ExportIcon,
           onPress: () => runAction(() => sharing.shareText(formatSharedText(header, text))),
         },
+        ...killFileItems,
         ...replyItems,
       ]}
     />

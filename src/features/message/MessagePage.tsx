@@ -15,6 +15,7 @@ import { GroupCharsetSheet } from '../charset/GroupCharsetSheet';
 import { useUnknownCharsetNotice } from '../charset/useUnknownCharsetNotice';
 import { ErrorBoundary } from '../errors/ErrorBoundary';
 import { useGetSubscriptionQuery } from '../groups/groupsApi';
+import { SwipeHint } from '../hints/SwipeHint';
 import { HeaderCard } from './HeaderCard';
 import { MessageBody } from './MessageBody';
 import { MessageMenu } from './MessageMenu';
@@ -68,6 +69,7 @@ export function MessagePage({ position, navigation, direction }: MessagePageProp
   const heading = (
     <View style={styles.heading}>
       <HeaderCard header={header} navigation={navigation} />
+      {navigation.next.hasMessage && <SwipeHint hintId="headerCard" />}
       {content && (
         <MessageNotices
           content={content}

@@ -9,6 +9,7 @@ import { useGetReadingOrderQuery } from './messageApi';
 import { MessageBar } from './MessageBar';
 import { MessagePage } from './MessagePage';
 import type { Direction, ReadingPosition } from './readingOrder';
+import { useAnnounceMove } from './useAnnounceMove';
 import { useMessageNavigation, type ShowHeader } from './useMessageNavigation';
 import { usePrefetchNext } from './usePrefetchNext';
 
@@ -22,6 +23,7 @@ function Message({ position, direction, showHeader }: MessageProps) {
   const { header } = position;
   const navigation = useMessageNavigation(position, showHeader);
   usePrefetchNext(position);
+  useAnnounceMove(header);
   return (
     <Screen>
       <MessagePage

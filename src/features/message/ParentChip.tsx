@@ -1,7 +1,9 @@
 import { ArrowElbowLeftUpIcon } from 'phosphor-react-native/src/icons/ArrowElbowLeftUp';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../ui/Avatar';
 import { Chip } from '../../ui/Chip';
 import { RowButton } from '../../ui/RowButton';
+import { useTheme } from '../../ui/theme';
 import { MIN_TOUCH_SIZE, radii } from '../../ui/tokens';
 import { useSingleFlight } from '../../ui/useSingleFlight';
 import { getSenderLabel } from '../headers/headerLabels';
@@ -12,7 +14,9 @@ interface ParentChipProps {
   onOpen(parent: Parent): Promise<void>;
 }
 
+/** With little room it is only an icon, so that the sender and the date keep their width. */
 export function ParentChip({ parent, onOpen }: ParentChipProps) {
+  const { isLargeText, isNarrow } = useTheme();
   const [openParent, isOpening] = useSingleFlight(() => onOpen(parent));
   const senderLabel = parent.isCached ? getSenderLabel(parent) : null;
   return (
@@ -21,10 +25,16 @@ export function ParentChip({ parent, onOpen }: ParentChipProps) {
       onPress={openParent}
       style={styles.button}
     >
-      <Chip
-        label={senderLabel ?? (isOpening ? 'Loading…' : 'Parent')}
-        icon={ArrowElbowLeftUpIcon}
-      />
+      {(isLargeText || isNarrow) && parent.isCached ? (
+        <View style={styles.icon}>
+          <Avatar content={ArrowElbowLeftUpIcon} tone="muted" size={32} />
+        </View>
+      ) : (
+        <Chip
+          label={senderLabel ?? (isOpening ? 'Loading…' : 'Parent')}
+          icon={ArrowElbowLeftUpIcon}
+        />
+      )}
     </RowButton>
   );
 }
@@ -32,8 +42,10 @@ export function ParentChip({ parent, onOpen }: ParentChipProps) {
 const styles = StyleSheet.create({
   button: {
     justifyContent: 'center',
+    minWidth: MIN_TOUCH_SIZE,
     maxWidth: '32%',
     minHeight: MIN_TOUCH_SIZE,
     borderRadius: radii.field,
   },
+  icon: { alignSelf: 'flex-end' },
 });

@@ -1,9 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
+  flushUpdates,
   pressButton,
   pressControl,
   renderMessage,
   renderThreadList,
+  swipeElement,
 } from '../../../test/support/renderApp';
 import { createGroupContext } from '../../../test/support/testContext';
 
@@ -38,6 +41,34 @@ test.each([
   await renderMessage(await createGroupContext(ARTICLES), articleId);
 
   expect(screen.getByRole('button', { name: buttonName })).toBeDisabled();
+});
+
+test('the header offers its swipe as an accessibility action', async () => {
+  await renderMessage(await createGroupContext(ARTICLES), 'a');
+
+  fireEvent(screen.getByRole('button', { name: /^Show details/ }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'Next message' },
+  });
+  await flushUpdates();
+
+  expect(screen.getByText('Body of a2')).toBeOnTheScreen();
+});
+
+test('a move announces the sender and the subject', async () => {
+  await renderMessage(await createGroupContext(ARTICLES), 'a');
+
+  await pressButton('Next thread');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Ana. Subject b');
+});
+
+test('the swipe hint ends with the first swipe', async () => {
+  await renderMessage(await createGroupContext(ARTICLES), 'a');
+  expect(screen.getByText(/^Swipe the header/)).toBeOnTheScreen();
+
+  await swipeElement('swipe-header-card', 'left');
+
+  expect(screen.queryByText(/^Swipe the header/)).not.toBeOnTheScreen();
 });
 
 test('Next unread skips a thread that was marked read', async () => {
