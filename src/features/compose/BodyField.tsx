@@ -24,6 +24,7 @@ export function BodyField({ autoFocus }: { autoFocus: boolean }) {
       <ComposeInput
         ref={ref}
         aria-label="Message"
+        accessibilityHint={error?.message}
         placeholder="Write your message"
         variant="body"
         multiline

@@ -8,10 +8,10 @@ import { useAdapters } from '../../adapters/AdaptersContext';
 import type { Server } from '../../database/servers';
 import type { Failure } from '../../primitives/AppError';
 import { InlineAlert } from '../../ui/InlineAlert';
-import { Toolbar } from '../../ui/Screen';
 import { getFailurePresentation } from '../errors/getFailurePresentation';
 import { useRunAction } from '../errors/useRunAction';
 import { describeSendFailure } from './describeSendFailure';
+import { PinnedAlert } from './PinnedAlert';
 import { replyByEmail } from './replyActions';
 import type { ReplyParent } from './startComposition';
 import type { ImageRefusal } from './useDraftImage';
@@ -19,11 +19,7 @@ import type { SendState } from './useSendDraft';
 
 function SendFailureAlert({ failure, serverId }: { failure: Failure; serverId: string }) {
   const message = describeSendFailure(failure);
-  return (
-    <Toolbar>
-      <InlineAlert {...getFailurePresentation({ failure, serverId, message })} tone="red" />
-    </Toolbar>
-  );
+  return <PinnedAlert {...getFailurePresentation({ failure, serverId, message })} tone="red" />;
 }
 
 export function SendAlert({ sendState, server }: { sendState: SendState; server: Server }) {
@@ -32,14 +28,12 @@ export function SendAlert({ sendState, server }: { sendState: SendState; server:
   }
   if (sendState.status !== 'editing') {
     return (
-      <Toolbar>
-        <InlineAlert
-          tone="violet"
-          icon={PaperPlaneTiltIcon}
-          title="Sending…"
-          message={`Posting through ${server.name}.`}
-        />
-      </Toolbar>
+      <PinnedAlert
+        tone="violet"
+        icon={PaperPlaneTiltIcon}
+        title="Sending…"
+        message={`Posting through ${server.name}.`}
+      />
     );
   }
   if (server.isPostingAllowed) return null;
@@ -64,14 +58,12 @@ export function ImageRefusalAlert({ refusal }: { refusal: ImageRefusal }) {
   const { sharing } = useAdapters();
   const settingsAction = { label: 'Open settings', onPress: sharing.openSystemSettings };
   return (
-    <Toolbar>
-      <InlineAlert
-        tone="amber"
-        icon={ImageBrokenIcon}
-        {...IMAGE_REFUSAL_TEXTS[refusal]}
-        action={refusal === 'denied' ? settingsAction : undefined}
-      />
-    </Toolbar>
+    <PinnedAlert
+      tone="amber"
+      icon={ImageBrokenIcon}
+      {...IMAGE_REFUSAL_TEXTS[refusal]}
+      action={refusal === 'denied' ? settingsAction : undefined}
+    />
   );
 }
 
@@ -104,7 +96,7 @@ export function ParentAlert({ parent: { header, isLoaded, followupTo } }: { pare
       tone="blue"
       icon={ArrowBendDownRightIcon}
       title={`Replies go to ${followupTo.join(', ')}`}
-      message="The author asked for this with Followup-To."
+      message="The author asked for this."
     />
   );
 }

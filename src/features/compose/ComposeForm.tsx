@@ -2,10 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { useEffect, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import type { Server } from '../../database/servers';
 import { Button } from '../../ui/Button';
+import { playLightHaptic } from '../../ui/haptics';
 import { Screen } from '../../ui/Screen';
 import { navigateBack, ScreenHeader } from '../../ui/ScreenHeader';
 import { GUTTER } from '../../ui/tokens';
@@ -47,7 +48,10 @@ export function ComposeForm({ composition, server }: { composition: Composition;
   });
   const [submitForm] = useSingleFlight(() => {
     imageControl.clearRefusal();
-    return form.handleSubmit(sendValues)();
+    return form.handleSubmit((values) => {
+      Keyboard.dismiss();
+      return sendValues(values);
+    })();
   });
   const { status } = sendState;
   const isReadOnly = status === 'sending' || status === 'sent';
@@ -56,7 +60,9 @@ export function ComposeForm({ composition, server }: { composition: Composition;
   useLeaveConfirmation(hasUnsentText, () => applyValues(draft, form.getValues()));
 
   useEffect(() => {
-    if (status === 'sent') navigateBack();
+    if (status !== 'sent') return;
+    playLightHaptic();
+    navigateBack();
   }, [status]);
 
   return (

@@ -1,6 +1,11 @@
 import { createContext, use, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { useTextStyle, type TextAppearance } from '../../ui/Text';
+import {
+  CONTROL_MAX_SCALE,
+  getMaxSystemScale,
+  useTextStyle,
+  type TextAppearance,
+} from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 
 /** True while the draft is being sent, when an edit would be neither posted nor saved. */
@@ -16,13 +21,17 @@ export function ComposeInput({
   style,
   ...inputProps
 }: ComposeInputProps) {
-  const { colors, scheme } = useTheme();
-  const { lineHeight, ...textStyle } = useTextStyle({ variant, font });
+  const { colors, scheme, textScale } = useTheme();
+  // A single-line input shares its row with a label and a button.
+  const maxScale = inputProps.multiline ? undefined : CONTROL_MAX_SCALE;
+  const { lineHeight, ...textStyle } = useTextStyle({ variant, font, maxScale });
   return (
     <TextInput
       readOnly={use(IsReadOnlyContext)}
       placeholderTextColor={colors.muted}
       selectionColor={colors.accent}
+      autoComplete="off"
+      maxFontSizeMultiplier={getMaxSystemScale(maxScale, textScale)}
       keyboardAppearance={scheme}
       // A line height misplaces single-line input text on iOS.
       style={[styles.input, textStyle, inputProps.multiline && { lineHeight }, style]}

@@ -16,6 +16,7 @@ import { formatGroupList, splitGroupList } from './groupList';
 import { HeaderRow } from './HeaderRow';
 
 const MAX_SUGGESTION_COUNT = 4;
+const NEXT_FIELD_NAMES = { groups: 'subject', followupTo: 'replyTo' } as const;
 
 interface GroupSuggestionsProps {
   serverId: string;
@@ -50,12 +51,14 @@ function GroupSuggestions({
 interface GroupsFieldProps {
   name: 'groups' | 'followupTo';
   label: string;
+  hasWideLabel?: boolean;
   placeholder: string;
   serverId: string;
 }
 
 /** A list of group names. Complete names are chips; the last one is typed and completed. */
-export function GroupsField({ name: fieldName, label, placeholder, serverId }: GroupsFieldProps) {
+export function GroupsField(props: GroupsFieldProps) {
+  const { name: fieldName, label, hasWideLabel, placeholder, serverId } = props;
   const isReadOnly = use(IsReadOnlyContext);
   const { control, setFocus } = useFormContext<ComposeValues>();
   const {
@@ -65,7 +68,7 @@ export function GroupsField({ name: fieldName, label, placeholder, serverId }: G
   const { names, partialName } = splitGroupList(value);
 
   function addName(name: string) {
-    if (name !== '') onChange(formatGroupList([...names, name]));
+    onChange(formatGroupList([...names, name]));
   }
 
   function removeName(removedName: string) {
@@ -76,6 +79,7 @@ export function GroupsField({ name: fieldName, label, placeholder, serverId }: G
     <View>
       <HeaderRow
         label={label}
+        hasWideLabel={hasWideLabel}
         errorMessage={fieldState.error?.message}
         trailing={
           <IconButton
@@ -103,15 +107,18 @@ export function GroupsField({ name: fieldName, label, placeholder, serverId }: G
           <ComposeInput
             ref={ref}
             aria-label={label}
+            accessibilityHint={fieldState.error?.message}
             value={partialName}
             placeholder={names.length === 0 ? placeholder : undefined}
             autoCapitalize="none"
             autoCorrect={false}
             inputMode="email"
-            returnKeyType="done"
+            returnKeyType="next"
             submitBehavior="submit"
             onChangeText={(text) => onChange(formatGroupList(names) + text)}
-            onSubmitEditing={() => addName(partialName)}
+            onSubmitEditing={() =>
+              partialName === '' ? setFocus(NEXT_FIELD_NAMES[fieldName]) : addName(partialName)
+            }
             style={[styles.input, partialName !== '' && styles.filledInput]}
           />
         </View>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { deleteDraftImage, pickDraftImage, type DraftKey } from '../../sync/draftImage';
 import { useSingleFlight } from '../../ui/useSingleFlight';
 import { useRunAction } from '../errors/useRunAction';
@@ -15,6 +16,7 @@ export function useDraftImage(control: Control<ComposeValues>, draft: DraftKey) 
 
   // Android may destroy the activity behind the picker; useAutosave has stored the text by then.
   const [pickImage, isPicking] = useSingleFlight(async () => {
+    Keyboard.dismiss();
     clearRefusal();
     const result = await runAction((_dispatch, _getState, { adapters }) =>
       pickDraftImage(adapters, draft),

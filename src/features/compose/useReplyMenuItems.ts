@@ -1,5 +1,5 @@
 import { useNavigationContainerRef } from 'expo-router';
-import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
+import { AtIcon } from 'phosphor-react-native/src/icons/At';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import type { ArticleHeader } from '../../database/headers';
 import { convertToFailure, type Failure } from '../../primitives/AppError';
@@ -64,7 +64,7 @@ export function useReplyMenuItems(header: ArticleHeader): (MenuItem | false)[] {
   return [
     header.fromAddress !== '' && {
       label: 'Reply by e-mail',
-      icon: EnvelopeSimpleIcon,
+      icon: AtIcon,
       onPress: () => runAction(replyByEmail(header)),
     },
     hasSentDraft && {
