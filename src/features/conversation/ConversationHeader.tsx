@@ -28,6 +28,10 @@ export function ConversationHeader({ rootHeader, headers }: ConversationHeaderPr
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { data: isWatched = false } = useGetIsWatchedQuery(rootHeader.id);
   const unreadCount = headers.filter(({ isRead }) => !isRead).length;
+  const summary = joinDetails(
+    formatCount(headers.length, 'message'),
+    describeUnreadCount(unreadCount),
+  );
   const target = { kind: 'thread', id: rootHeader.id } as const;
 
   // Staying on the screen would mark the posts read again.
@@ -40,10 +44,7 @@ export function ConversationHeader({ rootHeader, headers }: ConversationHeaderPr
     <>
       <ScreenHeader
         title={getSubjectLabel(rootHeader)}
-        subtitle={joinDetails(
-          formatCount(headers.length, 'message'),
-          describeUnreadCount(unreadCount),
-        )}
+        subtitle={headers.length > 0 ? summary : 'Muted'}
       >
         <IconButton
           label={isWatched ? 'Stop watching' : 'Watch'}

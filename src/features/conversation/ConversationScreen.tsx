@@ -18,7 +18,7 @@ function MutedThreadState() {
       <EmptyState
         icon={SpeakerSlashIcon}
         title="This thread is muted"
-        message="Your mute rules hide every message in it."
+        message="Your mute rules hide all of it."
       >
         <Button label="Mute rules" variant="secondary" onPress={openKillFileRules} />
       </EmptyState>

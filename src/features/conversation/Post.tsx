@@ -8,6 +8,7 @@ import { SkeletonLines } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { GUTTER } from '../../ui/tokens';
 import { useArticleContent } from '../article/useArticleContent';
+import { getDirectionStyle } from '../articleBody/getDirectionStyle';
 import { FailureAlert } from '../errors/FailureAlert';
 import { getSenderLabel, getSubjectLabel } from '../headers/headerLabels';
 import { isSubjectChanged } from '../threads/createThreadItems';
@@ -90,15 +91,23 @@ export const Post = memo(function Post(props: PostProps) {
         </Text>
       )}
       {parentHeader && isSubjectChanged(header.subject, parentHeader.subject) && (
-        <Text font="semibold">{getSubjectLabel(header)}</Text>
+        <Text font="semibold" style={getDirectionStyle(header.subject)}>
+          {getSubjectLabel(header)}
+        </Text>
       )}
       {/* The key discards the state of the previous post when the list recycles the row. */}
       <PostContent key={header.id} {...props} />
     </>
   );
-  if (header.depth === 0) return <Card style={styles.rootPost}>{post}</Card>;
+  if (header.depth === 0) {
+    return (
+      <View testID="post">
+        <Card style={styles.rootPost}>{post}</Card>
+      </View>
+    );
+  }
   return (
-    <View style={styles.replyRow}>
+    <View testID="post" style={styles.replyRow}>
       <IndentGuides depth={Math.min(header.depth, maxIndentLevel)} />
       <View style={styles.reply}>{post}</View>
     </View>
@@ -114,5 +123,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
   },
   replyRow: { flexDirection: 'row' },
-  reply: { flex: 1, gap: 4, paddingTop: 4, paddingBottom: 10 },
+  reply: { flex: 1, gap: 4, paddingTop: 4, paddingBottom: 10, paddingLeft: 2 },
 });

@@ -21,13 +21,13 @@ export function PostByline({ header, isNew, onOpenMenu }: PostBylineProps) {
     <View style={styles.byline}>
       <SenderAvatar sender={header} size={28} />
       <View style={styles.details}>
-        <Text font="bold" numberOfLines={1} style={styles.senderName}>
+        <Text font="bold" maxScale={CONTROL_MAX_SCALE} numberOfLines={1} style={styles.senderName}>
           {senderLabel}
         </Text>
         <Text variant="metadata" color="muted" maxScale={CONTROL_MAX_SCALE}>
           {formatListDate(header.date)}
         </Text>
-        {isNew && <Chip label="New" tone="violet" />}
+        {isNew && !header.isOwn && <Chip label="New" tone="violet" />}
         <HeaderMarks isOwn={header.isOwn} isFavourite={header.isFavourite} />
       </View>
       <IconButton
@@ -49,7 +49,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    rowGap: 2,
     columnGap: 8,
+    paddingVertical: 4,
     paddingLeft: 8,
   },
   senderName: { maxWidth: '100%' },
