@@ -4,7 +4,18 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { getTintColor, type Tone } from './tokens';
 
-const HASHED_TONES: Tone[] = ['violet', 'blue', 'green', 'amber', 'red'];
+// Red also signals an error, so it has half the weight of the other tones.
+const HASHED_TONES: Tone[] = [
+  'blue',
+  'violet',
+  'amber',
+  'green',
+  'violet',
+  'red',
+  'blue',
+  'green',
+  'amber',
+];
 
 /** Returns the same tone for the same `key`, such as an address or a group name. */
 export function hashToTone(key: string): Tone {

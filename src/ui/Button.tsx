@@ -16,6 +16,7 @@ export type ButtonVariant = keyof typeof VARIANT_COLORS;
 export interface ButtonProps {
   label: string;
   icon?: IconComponent;
+  trailingIcon?: IconComponent;
   variant?: ButtonVariant;
   size?: 'regular' | 'large';
   isDisabled?: boolean;
@@ -50,6 +51,7 @@ export function Button(props: ButtonProps) {
       >
         {label}
       </Text>
+      {props.trailingIcon && <Icon icon={props.trailingIcon} size={16} color={foreground} />}
     </Touchable>
   );
 }

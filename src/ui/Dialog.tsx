@@ -1,9 +1,13 @@
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
-import { Keyboard, Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { Button, type ButtonVariant } from './Button';
 import { Text } from './Text';
 import { createStyles } from './theme';
-import { radii } from './tokens';
+import { motion, radii } from './tokens';
+
+// With Modal's own animation, iOS refuses a dialog that opens while the last one is closing.
+const FADE_IN = FadeIn.duration(motion.fadeMs);
 
 interface DialogOptions<Label extends string> {
   title: string;
@@ -26,12 +30,17 @@ function Dialog({ title, message, choices, onClose }: DialogProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={() => onClose()}
     >
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.centred} bounces={false}>
-        <View style={styles.dialog}>
+      <Animated.ScrollView
+        entering={FADE_IN}
+        style={styles.backdrop}
+        contentContainerStyle={styles.centred}
+        bounces={false}
+      >
+        <View onAccessibilityEscape={() => onClose()} style={styles.dialog}>
           <Text role="heading" variant="heading">
             {title}
           </Text>
@@ -49,7 +58,7 @@ function Dialog({ title, message, choices, onClose }: DialogProps) {
           ))}
           <Button label="Cancel" variant="secondary" size="large" onPress={onClose} />
         </View>
-      </ScrollView>
+      </Animated.ScrollView>
     </Modal>
   );
 }

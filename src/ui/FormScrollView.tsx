@@ -12,6 +12,7 @@ export function FormScrollView({ children }: { children: ReactNode }) {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_MARGIN}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentPadding, styles.sections]}
     >

@@ -4,19 +4,29 @@ import { Text, type TextProps } from './Text';
 import { createStyles } from './theme';
 import { fontFamilies } from './tokens';
 
-type HighlightedTextProps = Omit<TextProps, 'children'> & { text: string; searchText?: string };
+const ZERO_WIDTH_SPACE = '\u200b';
+
+interface HighlightedTextProps extends Omit<TextProps, 'children'> {
+  text: string;
+  searchText?: string;
+  /** Wraps a dotted name, such as a group's, after a dot and not inside a word. */
+  wrapsAtDots?: boolean;
+}
 
 /** Shows `text` with the first match of `searchText` highlighted. */
-export function HighlightedText({ text, searchText = '', ...textProps }: HighlightedTextProps) {
+export function HighlightedText(props: HighlightedTextProps) {
+  const { text, searchText = '', wrapsAtDots, ...textProps } = props;
   const styles = useStyles();
   const match = findSearchMatch(text, searchText);
-  if (!match) return <Text {...textProps}>{text}</Text>;
+  const formatPart = (part: string) =>
+    wrapsAtDots ? part.replaceAll('.', `.${ZERO_WIDTH_SPACE}`) : part;
+  if (!match) return <Text {...textProps}>{formatPart(text)}</Text>;
   const { startIndex, endIndex } = match;
   return (
     <Text {...textProps}>
-      {text.slice(0, startIndex)}
-      <NativeText style={styles.match}>{text.slice(startIndex, endIndex)}</NativeText>
-      {text.slice(endIndex)}
+      {formatPart(text.slice(0, startIndex))}
+      <NativeText style={styles.match}>{formatPart(text.slice(startIndex, endIndex))}</NativeText>
+      {formatPart(text.slice(endIndex))}
     </Text>
   );
 }

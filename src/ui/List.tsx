@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { RefreshControl } from 'react-native';
+import { AnimatedCell, IsListAnimatingContext } from './AnimatedCell';
 import { useContentPadding } from './Screen';
 import { useTheme } from './theme';
 
@@ -9,11 +10,14 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refr
   onRefresh?(): Promise<unknown>;
   /** The list scrolls to its top whenever this value changes. */
   scrollResetKey?: string;
+  /** From useListAnimation. Undefined for a list that never animates its rows. */
+  isAnimating?: boolean;
   ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 /** A virtualised list with the screen's padding and a themed refresh control. */
-export function List<Item>({ onRefresh, scrollResetKey, ref, ...listProps }: ListProps<Item>) {
+export function List<Item>(props: ListProps<Item>) {
+  const { onRefresh, scrollResetKey, isAnimating, ref, ...listProps } = props;
   const { colors } = useTheme();
   const contentPadding = useContentPadding();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -37,16 +41,19 @@ export function List<Item>({ onRefresh, scrollResetKey, ref, ...listProps }: Lis
     />
   );
   return (
-    <FlashList
-      ref={listRef}
-      onEndReachedThreshold={1}
-      contentContainerStyle={contentPadding}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      // With this on, rows that a refresh adds at the top would arrive above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      {...listProps}
-    />
+    <IsListAnimatingContext value={isAnimating ?? false}>
+      <FlashList
+        ref={listRef}
+        CellRendererComponent={isAnimating === undefined ? undefined : AnimatedCell}
+        onEndReachedThreshold={1}
+        contentContainerStyle={contentPadding}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        // With this on, rows that a refresh adds at the top would arrive above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        {...listProps}
+      />
+    </IsListAnimatingContext>
   );
 }

@@ -10,6 +10,7 @@ export interface ListRowContentProps {
   title: string;
   titleFont?: FontName;
   titleColor?: ColorName;
+  titleWrapsAtDots?: boolean;
   subtitle?: string;
   subtitleColor?: ColorName;
   /** Highlighted in the title and the subtitle. */
@@ -32,6 +33,7 @@ export function ListRowContent(props: ListRowContentProps) {
           searchText={searchText}
           font={props.titleFont}
           color={props.titleColor}
+          wrapsAtDots={props.titleWrapsAtDots}
           numberOfLines={maxLineCount}
         />
         {subtitle ? (

@@ -9,6 +9,8 @@ import { CONTROL_MAX_SCALE, Text } from './Text';
 import { createStyles } from './theme';
 import { swipeDistances } from './tokens';
 
+const ACTION_WIDTH = 72;
+
 function RevealedAction({ label, icon, isDestructive, onPress }: MenuItem) {
   const styles = useStyles();
   const color = isDestructive ? 'onDanger' : 'text';
@@ -26,24 +28,34 @@ function RevealedAction({ label, icon, isDestructive, onPress }: MenuItem) {
   );
 }
 
+interface RevealRowProps {
+  actions: MenuItem[];
+  onReveal(): void;
+  children: ReactNode;
+}
+
 /** A row that reveals buttons when it is swiped to the left. */
-export function RevealRow({ actions, children }: { actions: MenuItem[]; children: ReactNode }) {
+export function RevealRow({ actions, onReveal, children }: RevealRowProps) {
   const styles = useStyles();
-  const [isOpen, setIsOpen] = useState(false);
+  // Covered buttons are not mounted, so a screen reader or keyboard cannot reach them.
+  const [isCovered, setIsCovered] = useState(true);
+  const visibleActions = isCovered ? [] : actions;
   return (
     <Swipeable
       overshootRight={false}
       dragOffsetFromRightEdge={swipeDistances.activate}
       rightThreshold={swipeDistances.commit}
       childrenContainerStyle={styles.row}
+      onSwipeableOpenStartDrag={() => setIsCovered(false)}
       onSwipeableWillOpen={() => {
         playLightHaptic();
-        setIsOpen(true);
+        setIsCovered(false);
+        onReveal();
       }}
-      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableClose={() => setIsCovered(true)}
       renderRightActions={(_progress, _translation, swipeable) => (
-        <View aria-hidden={!isOpen} style={styles.actions}>
-          {actions.map((action) => (
+        <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
+          {visibleActions.map((action) => (
             <RevealedAction
               key={action.label}
               {...action}
@@ -65,7 +77,7 @@ const useStyles = createStyles((colors) => ({
   row: { backgroundColor: colors.surface },
   actions: { flexDirection: 'row' },
   action: {
-    width: 72,
+    width: ACTION_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,

@@ -3,6 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { RectButton } from 'react-native-gesture-handler';
 import { playLightHaptic } from './haptics';
 import { useTheme } from './theme';
+import { useFocusGuard } from './useFocusGuard';
 
 interface RowButtonProps {
   /** The accessible name. */
@@ -25,6 +26,7 @@ export function RowButton({
   children,
 }: RowButtonProps) {
   const { colors } = useTheme();
+  const isScreenFocused = useFocusGuard();
 
   function handleLongPress() {
     playLightHaptic();
@@ -42,7 +44,7 @@ export function RowButton({
       }
       underlayColor={colors.muted}
       rippleColor={colors.border}
-      onPress={() => onPress()}
+      onPress={() => isScreenFocused() && onPress()}
       onLongPress={onLongPress && handleLongPress}
       style={style}
     >

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { CONTROL_MAX_SCALE, Text } from './Text';
-import { createStyles } from './theme';
+import { createStyles, useTheme } from './theme';
 import { radii } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -16,6 +16,9 @@ interface SegmentedControlProps<Value> {
 export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
   const { label, options, value, isCompact, onChange } = props;
   const styles = useStyles();
+  const { isLargeText, isNarrow } = useTheme();
+  // With little room, each segment's width follows its label.
+  const hasEqualWidths = !isCompact && !isLargeText && !isNarrow;
   const selectedColor = isCompact ? 'violet' : 'onAccent';
   const selectedStyle = isCompact ? styles.compactSelected : styles.selected;
   return (
@@ -29,6 +32,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
           onPress={() => onChange(option.value)}
           style={[
             isCompact ? styles.compactSegment : styles.segment,
+            hasEqualWidths && styles.equalWidth,
             option.value === value && selectedStyle,
           ]}
         >
@@ -65,6 +69,7 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
+  equalWidth: { flexBasis: 0 },
   selected: { backgroundColor: colors.accent },
   compactTrack: { flexDirection: 'row', paddingVertical: 7, paddingRight: 4 },
   compactSegment: { paddingVertical: 6, paddingHorizontal: 10, borderRadius: radii.pill },

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Icon, type IconComponent } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet, type SheetProps } from './Sheet';
@@ -15,6 +16,16 @@ interface SheetMenuProps extends Omit<SheetProps, 'children'> {
 }
 
 export function SheetMenu({ items, ...sheetProps }: SheetMenuProps) {
+  // The items still receive touches while the sheet slides away.
+  const hasSelectedRef = useRef(false);
+
+  function selectItem(onPress: MenuItem['onPress']) {
+    if (hasSelectedRef.current) return;
+    hasSelectedRef.current = true;
+    sheetProps.onClose();
+    onPress();
+  }
+
   return (
     <Sheet {...sheetProps}>
       {items
@@ -26,10 +37,7 @@ export function SheetMenu({ items, ...sheetProps }: SheetMenuProps) {
             titleColor={isDestructive ? 'red' : 'text'}
             leading={<Icon icon={icon} color={isDestructive ? 'red' : 'muted'} />}
             trailing={null}
-            onPress={() => {
-              sheetProps.onClose();
-              onPress();
-            }}
+            onPress={() => selectItem(onPress)}
           />
         ))}
     </Sheet>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -11,6 +11,7 @@ interface SwipeRowProps {
   /** Revealed under the row, to show what the swipe does. */
   icon: IconComponent;
   isEnabled?: boolean;
+  /** Must keep its identity between renders, or the gesture is rebuilt. */
   onSwipe(): void;
   children: ReactNode;
 }
@@ -18,13 +19,18 @@ interface SwipeRowProps {
 /** A row that performs one action when it is swiped in either direction. */
 export function SwipeRow({ testId, icon, isEnabled, onSwipe, children }: SwipeRowProps) {
   const styles = useStyles();
-  const { gesture, swipeStyle } = useSwipeGesture({ testId, isEnabled, onSwipe });
+  // Most rows are never swiped, so the underlay's two SVG icons mount on first use.
+  const [hasUnderlay, setHasUnderlay] = useState(false);
+  const onStart = useCallback(() => setHasUnderlay(true), []);
+  const { gesture, swipeStyle } = useSwipeGesture({ testId, isEnabled, onStart, onSwipe });
   return (
     <View>
-      <View aria-hidden style={styles.underlay}>
-        <Icon icon={icon} color="violet" />
-        <Icon icon={icon} color="violet" />
-      </View>
+      {hasUnderlay && (
+        <View aria-hidden style={styles.underlay}>
+          <Icon icon={icon} color="violet" />
+          <Icon icon={icon} color="violet" />
+        </View>
+      )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={[styles.row, swipeStyle]}>{children}</Animated.View>
       </GestureDetector>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { playLightHaptic } from './haptics';
@@ -8,10 +9,11 @@ import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 16;
 
-function SwitchTrack({ isOn }: { isOn: boolean }) {
+function SwitchTrack({ isOn, isAnimated }: { isOn: boolean; isAnimated: boolean }) {
   const styles = useStyles();
+  const duration = isAnimated ? motion.fadeMs : 0;
   const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: motion.fadeMs }) }],
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration }) }],
   }));
   return (
     <View style={[styles.track, isOn && styles.trackOn]}>
@@ -27,6 +29,9 @@ interface SwitchRowProps extends Omit<ListRowContentProps, 'trailing'> {
 
 /** A list row that is a switch as a whole. `title` is its accessible name. */
 export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps) {
+  // The thumb must not slide when a list recycles this row for another title.
+  const [pressedTitle, setPressedTitle] = useState<string>();
+  const isAnimated = pressedTitle === contentProps.title;
   return (
     <Touchable
       role="switch"
@@ -36,10 +41,14 @@ export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps) {
       feedback="highlight"
       onPress={() => {
         playLightHaptic();
+        setPressedTitle(contentProps.title);
         onChange(!isOn);
       }}
     >
-      <ListRowContent {...contentProps} trailing={<SwitchTrack isOn={isOn} />} />
+      <ListRowContent
+        {...contentProps}
+        trailing={<SwitchTrack isOn={isOn} isAnimated={isAnimated} />}
+      />
     </Touchable>
   );
 }

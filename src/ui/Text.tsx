@@ -19,6 +19,11 @@ export interface TextAppearance {
 /** The cap for labels in bars, badges and segments. */
 export const CONTROL_MAX_SCALE = 1.3;
 
+/** Returns the part of `maxScale` that the app's `textScale` leaves to the system's text size. */
+export function getMaxSystemScale(maxScale: number | undefined, textScale: number) {
+  return maxScale && Math.max(1, maxScale / textScale);
+}
+
 export function useTextStyle({ variant = 'row', font, color = 'text', maxScale }: TextAppearance) {
   const { colors, textScale } = useTheme();
   const scale = Math.min(textScale, maxScale ?? Infinity);
@@ -38,7 +43,7 @@ export function Text({ variant, font, color, maxScale, style, ...nativeProps }: 
   const textStyle = useTextStyle({ variant, font, color, maxScale });
   return (
     <NativeText
-      maxFontSizeMultiplier={maxScale && Math.max(1, maxScale / textScale)}
+      maxFontSizeMultiplier={getMaxSystemScale(maxScale, textScale)}
       style={[textStyle, style]}
       {...nativeProps}
     />

@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { Text, useTextStyle } from './Text';
+import { CONTROL_MAX_SCALE, getMaxSystemScale, Text, useTextStyle } from './Text';
 import { createStyles, useTheme } from './theme';
 import { MIN_TOUCH_SIZE, radii } from './tokens';
 
@@ -18,9 +18,11 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField(props: TextFieldProps) {
   const { label, variant = 'form', errorMessage, hint, leading, trailing, ...inputProps } = props;
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const { colors, scheme, textScale } = useTheme();
+  // A standalone field does not scroll away, so it must leave room for the content.
+  const maxScale = variant === 'standalone' ? CONTROL_MAX_SCALE : undefined;
   // A line height misplaces single-line input text on iOS.
-  const { color, fontFamily, fontSize } = useTextStyle({ font: 'regular' });
+  const { color, fontFamily, fontSize } = useTextStyle({ font: 'regular', maxScale });
   const [isFocused, setIsFocused] = useState(false);
   const note = errorMessage ?? hint;
   return (
@@ -34,6 +36,7 @@ export function TextField(props: TextFieldProps) {
         style={[
           styles.frame,
           styles[variant],
+          !trailing && styles.withoutTrailing,
           isFocused && styles.focused,
           errorMessage !== undefined && styles.invalid,
         ]}
@@ -41,6 +44,8 @@ export function TextField(props: TextFieldProps) {
         {leading}
         <TextInput
           aria-label={label}
+          accessibilityHint={note}
+          maxFontSizeMultiplier={getMaxSystemScale(maxScale, textScale)}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           keyboardAppearance={scheme}
@@ -82,6 +87,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     borderRadius: radii.field,
   },
+  withoutTrailing: { paddingRight: 10 },
   form: { backgroundColor: colors.background },
   standalone: { backgroundColor: colors.surface },
   focused: { borderColor: colors.accent },

@@ -1,6 +1,7 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from './theme';
 import { motion } from './tokens';
+import { useFocusGuard } from './useFocusGuard';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** Controls scale down while pressed; full-width rows change their background. */
@@ -8,8 +9,14 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Touchable({ feedback = 'scale', style, ...pressableProps }: TouchableProps) {
+export function Touchable({
+  feedback = 'scale',
+  style,
+  onPress,
+  ...pressableProps
+}: TouchableProps) {
   const styles = useStyles();
+  const isScreenFocused = useFocusGuard();
   return (
     <Pressable
       role="button"
@@ -18,6 +25,7 @@ export function Touchable({ feedback = 'scale', style, ...pressableProps }: Touc
         pressed && styles[feedback],
         pressableProps.disabled && styles.disabled,
       ]}
+      onPress={(event) => isScreenFocused() && onPress?.(event)}
       {...pressableProps}
     />
   );

@@ -6,7 +6,8 @@ import { isSameYear } from 'date-fns/isSameYear';
 const numberFormat = new Intl.NumberFormat('en-GB');
 
 export function formatNumber(value: number): string {
-  return numberFormat.format(value);
+  // Hermes implements Intl through the platform, which is slow for every row of a list.
+  return value < 1000 ? String(value) : numberFormat.format(value);
 }
 
 /** "1 group", "1,284 groups". */
@@ -42,7 +43,8 @@ function formatDay(date: number, now: number): string {
 
 /** "08:14" today; otherwise "Yesterday", "Tue", "4 Jan" or "3 Mar 1998". */
 export function formatListDate(date: number, now = Date.now()): string {
-  return differenceInCalendarDays(now, date) === 0 ? format(date, 'HH:mm') : formatDay(date, now);
+  const day = formatDay(date, now);
+  return day === 'Today' ? format(date, 'HH:mm') : day;
 }
 
 /** "Today 08:14". */

@@ -1,18 +1,26 @@
 import { createContext, use, useMemo, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { colorSchemes, type Colors } from './tokens';
+
+const NARROW_BELOW_WIDTH = 360;
+const LARGE_TEXT_FROM_SCALE = 1.4;
 
 interface Theme {
   scheme: 'dark' | 'light';
   colors: Colors;
   /** The app's own text size setting, applied on top of the system's. */
   textScale: number;
+  /** The system's and the app's text size together leave too little room for side-by-side text. */
+  isLargeText: boolean;
+  isNarrow: boolean;
 }
 
 const ThemeContext = createContext<Theme>({
   scheme: 'dark',
   colors: colorSchemes.dark,
   textScale: 1,
+  isLargeText: false,
+  isNarrow: false,
 });
 
 interface ThemeProviderProps {
@@ -28,9 +36,12 @@ export function ThemeProvider({
 }: ThemeProviderProps) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
+  const { width, fontScale } = useWindowDimensions();
+  const isLargeText = fontScale * textScale >= LARGE_TEXT_FROM_SCALE;
+  const isNarrow = width < NARROW_BELOW_WIDTH;
   const theme = useMemo<Theme>(
-    () => ({ scheme, colors: colorSchemes[scheme], textScale }),
-    [scheme, textScale],
+    () => ({ scheme, colors: colorSchemes[scheme], textScale, isLargeText, isNarrow }),
+    [scheme, textScale, isLargeText, isNarrow],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

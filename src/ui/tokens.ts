@@ -96,7 +96,12 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
-export const motion = { pressScale: 0.96, fadeMs: 150, pagingMs: 260 };
+export const motion = {
+  pressScale: 0.96,
+  fadeMs: 150,
+  pagingMs: 260,
+  pagingCurve: [0.32, 0.72, 0, 1],
+} as const;
 
 /** Distances in points. `systemEdge` is left to the system's back gesture. */
 export const swipeDistances = { activate: 14, failVertical: 12, commit: 64, systemEdge: 16 };

@@ -12,11 +12,14 @@ import { RevealRow } from '../../ui/RevealRow';
 import { RowButton } from '../../ui/RowButton';
 import { Text } from '../../ui/Text';
 import { describeFailure } from '../errors/describeFailure';
+import { useRunAction } from '../errors/useRunAction';
+import { dismissHint } from '../hints/hintActions';
 import { openGroups, openServerForm } from '../shell/routes';
 import { ServerAvatar } from './ServerAvatar';
 import { useDeleteServer } from './useDeleteServer';
 
 export function ServerRow({ server }: { server: Server }) {
+  const runAction = useRunAction();
   const confirmServerDeletion = useDeleteServer();
   const failure = useAppSelector((state) => state.refresh.failuresByServerId[server.id]);
   const failureTitle = failure && describeFailure(failure).title;
@@ -30,7 +33,12 @@ export function ServerRow({ server }: { server: Server }) {
     },
   ];
   return (
-    <RevealRow actions={actions}>
+    // The key closes the row when the list recycles it for another server.
+    <RevealRow
+      key={server.id}
+      actions={actions}
+      onReveal={() => runAction(dismissHint('serverRow'))}
+    >
       <RowButton
         label={joinDetails(server.name, server.host, `${server.unreadCount} unread`, failureTitle)}
         actions={actions}
@@ -39,7 +47,7 @@ export function ServerRow({ server }: { server: Server }) {
       >
         <ServerAvatar server={server} />
         <View style={styles.texts}>
-          <Text variant="barTitle" font="semibold" numberOfLines={2}>
+          <Text variant="barTitle" font="semibold" numberOfLines={2} style={styles.name}>
             {server.name}
           </Text>
           <View style={styles.hostLine}>
@@ -70,5 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
   },
   texts: { flex: 1 },
+  // A right-to-left name stays beside its avatar.
+  name: { alignSelf: 'flex-start' },
   hostLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

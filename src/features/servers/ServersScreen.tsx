@@ -1,4 +1,5 @@
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { StyleSheet } from 'react-native';
 import { BobbinMark } from '../../ui/BobbinMark';
 import { Button } from '../../ui/Button';
 import { RowCardItem } from '../../ui/Card';
@@ -6,9 +7,13 @@ import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { CARD_GAP } from '../../ui/tokens';
+import { useSingleFlight } from '../../ui/useSingleFlight';
 import { DraftsCard } from '../drafts/DraftsCard';
 import { PendingScreen } from '../errors/PendingScreen';
 import { useRunAction } from '../errors/useRunAction';
+import { SwipeHint } from '../hints/SwipeHint';
+import { RefreshButton } from '../refresh/RefreshButton';
 import { openServerForm } from '../shell/routes';
 import { refreshAllServers } from './serverActions';
 import { SERVER_AVATAR_SIZE } from './ServerAvatar';
@@ -19,19 +24,23 @@ import { useForegroundRefresh } from './useForegroundRefresh';
 export function ServersScreen() {
   const { data: servers, error } = useListServersQuery();
   const runAction = useRunAction();
+  const [requestRefresh, isRefreshing] = useSingleFlight(() => runAction(refreshAllServers()));
   useForegroundRefresh();
   if (!servers) return <PendingScreen error={error} />;
   return (
     <Screen>
       <ScreenHeader variant="tab" title="Servers">
         {servers.length > 0 && (
-          <Button label="Add server" icon={PlusIcon} onPress={openServerForm} />
+          <>
+            <RefreshButton refresh={{ isRefreshing, requestRefresh }} />
+            <Button label="Add server" icon={PlusIcon} onPress={openServerForm} />
+          </>
         )}
       </ScreenHeader>
       <List
         testID="server-list"
         data={servers}
-        onRefresh={() => runAction(refreshAllServers())}
+        onRefresh={requestRefresh}
         keyExtractor={(server) => server.id}
         renderItem={({ item: server, index }) => (
           <RowCardItem
@@ -42,7 +51,12 @@ export function ServersScreen() {
             <ServerRow server={server} />
           </RowCardItem>
         )}
-        ListFooterComponent={DraftsCard}
+        ListFooterComponent={
+          <>
+            {servers.length > 0 && <SwipeHint hintId="serverRow" style={styles.hint} />}
+            <DraftsCard />
+          </>
+        }
         ListEmptyComponent={
           <EmptyState
             isLarge
@@ -57,3 +71,7 @@ export function ServersScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { marginTop: CARD_GAP },
+});
