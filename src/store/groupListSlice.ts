@@ -20,7 +20,10 @@ export const groupListSlice = createSlice({
     ) {
       state[payload.serverId] = payload.download;
     },
+    groupListResultCleared(state, { payload: serverId }: PayloadAction<string>) {
+      if (state[serverId]?.status !== 'loading') delete state[serverId];
+    },
   },
 });
 
-export const { groupListDownloadChanged } = groupListSlice.actions;
+export const { groupListDownloadChanged, groupListResultCleared } = groupListSlice.actions;

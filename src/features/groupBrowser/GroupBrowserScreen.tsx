@@ -30,6 +30,9 @@ function GroupBrowser({ server }: { server: Server }) {
   const { data, fetchNextPage } = useListGroupInfosInfiniteQuery({ serverId, filterText });
   const { data: matchCount = 0 } = useCountGroupInfosQuery({ serverId, filterText });
   const groups = data?.pages.flat() ?? [];
+  const subscriptionsByRawName = new Map(
+    subscriptions.map((subscription) => [subscription.rawName, subscription]),
+  );
   const isDownloading = download?.status === 'loading';
   const countLabel = filterText.trim()
     ? formatCount(matchCount, 'match', 'matches')
@@ -70,7 +73,7 @@ function GroupBrowser({ server }: { server: Server }) {
             <GroupInfoRow
               serverId={serverId}
               group={group}
-              subscription={subscriptions.find(({ rawName }) => rawName === group.rawName)}
+              subscription={subscriptionsByRawName.get(group.rawName)}
               filterText={filterText}
             />
           </RowCardItem>

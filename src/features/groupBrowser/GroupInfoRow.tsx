@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { GroupInfo } from '../../database/groupInfos';
 import type { Subscription } from '../../database/subscriptions';
 import { formatCompactNumber, joinDetails } from '../../ui/format';
@@ -21,19 +22,21 @@ interface GroupInfoRowProps {
   filterText: string;
 }
 
-export function GroupInfoRow({ serverId, group, subscription, filterText }: GroupInfoRowProps) {
+export const GroupInfoRow = memo(function GroupInfoRow(props: GroupInfoRowProps) {
+  const { serverId, group, subscription, filterText } = props;
   const runAction = useRunAction();
   const requestUnsubscribe = useUnsubscribe();
   return (
     <SwitchRow
       title={group.name}
+      titleWrapsAtDots
       subtitle={joinDetails(
         describeGroupStatus(group.status),
         group.description,
         describeArticleEstimate(group),
       )}
       searchText={filterText}
-      maxLineCount={2}
+      maxLineCount={3}
       isOn={subscription !== undefined}
       onChange={() =>
         subscription
@@ -42,4 +45,4 @@ export function GroupInfoRow({ serverId, group, subscription, filterText }: Grou
       }
     />
   );
-}
+});

@@ -1,17 +1,18 @@
 import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
 import { HashIcon } from 'phosphor-react-native/src/icons/Hash';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { Subscription } from '../../database/subscriptions';
 import { Button } from '../../ui/Button';
 import { RowCardItem } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
+import { useTheme } from '../../ui/theme';
 import { GroupCharsetSheet } from '../charset/GroupCharsetSheet';
 import { openGroupBrowser } from '../shell/routes';
 import { GroupMenu } from './GroupMenu';
 import { GroupRow } from './GroupRow';
 
-const DIVIDER_INSET = 62;
+const AVATAR_DIVIDER_INSET = 62;
 
 interface GroupListProps {
   serverId: string;
@@ -20,7 +21,13 @@ interface GroupListProps {
 }
 
 export function GroupList({ serverId, subscriptions, onRefresh }: GroupListProps) {
+  const { isNarrow, isLargeText } = useTheme();
+  const hasAvatars = !isNarrow && !isLargeText;
   const [sheet, setSheet] = useState<{ kind: 'menu' | 'charset'; subscription: Subscription }>();
+  const openMenu = useCallback(
+    (subscription: Subscription) => setSheet({ kind: 'menu', subscription }),
+    [],
+  );
   const closeSheet = () => setSheet(undefined);
   return (
     <>
@@ -30,11 +37,12 @@ export function GroupList({ serverId, subscriptions, onRefresh }: GroupListProps
         keyExtractor={({ id }) => String(id)}
         onRefresh={onRefresh}
         renderItem={({ item: subscription, index }) => (
-          <RowCardItem index={index} rowCount={subscriptions.length} dividerInset={DIVIDER_INSET}>
-            <GroupRow
-              subscription={subscription}
-              onOpenMenu={() => setSheet({ kind: 'menu', subscription })}
-            />
+          <RowCardItem
+            index={index}
+            rowCount={subscriptions.length}
+            dividerInset={hasAvatars ? AVATAR_DIVIDER_INSET : undefined}
+          >
+            <GroupRow subscription={subscription} hasAvatar={hasAvatars} onOpenMenu={openMenu} />
           </RowCardItem>
         )}
         ListEmptyComponent={

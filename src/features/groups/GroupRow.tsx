@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { DotsThreeVerticalIcon } from 'phosphor-react-native/src/icons/DotsThreeVertical';
 import { HashIcon } from 'phosphor-react-native/src/icons/Hash';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Subscription } from '../../database/subscriptions';
 import { Avatar, hashToTone } from '../../ui/Avatar';
@@ -14,13 +15,14 @@ import { describeFailure } from '../errors/describeFailure';
 import { getThreadListHref } from '../shell/routes';
 import { describeGroupStatus } from './describeGroupStatus';
 
-export function GroupRow({
-  subscription,
-  onOpenMenu,
-}: {
+interface GroupRowProps {
   subscription: Subscription;
-  onOpenMenu(): void;
-}) {
+  hasAvatar: boolean;
+  onOpenMenu(subscription: Subscription): void;
+}
+
+export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
+  const { subscription, hasAvatar, onOpenMenu } = props;
   const { id, name, description, status, unreadCount, errorCode } = subscription;
   const errorTitle = errorCode && describeFailure({ code: errorCode, detail: '' }).title;
   return (
@@ -33,17 +35,20 @@ export function GroupRow({
       >
         <ListRowContent
           title={name}
+          titleWrapsAtDots
           titleFont={unreadCount > 0 ? 'bold' : 'medium'}
           subtitle={errorTitle ?? joinDetails(describeGroupStatus(status), description)}
           subtitleColor={errorTitle ? 'amber' : 'muted'}
-          maxLineCount={2}
+          maxLineCount={3}
           leading={
-            <Avatar
-              shape="square"
-              size={34}
-              content={errorTitle ? WarningIcon : HashIcon}
-              tone={errorTitle ? 'amber' : hashToTone(name)}
-            />
+            hasAvatar && (
+              <Avatar
+                shape="square"
+                size={34}
+                content={errorTitle ? WarningIcon : HashIcon}
+                tone={errorTitle ? 'amber' : hashToTone(name)}
+              />
+            )
           }
           trailing={<CountBadge count={unreadCount} />}
         />
@@ -54,12 +59,12 @@ export function GroupRow({
           icon={DotsThreeVerticalIcon}
           variant="plain"
           color="muted"
-          onPress={onOpenMenu}
+          onPress={() => onOpenMenu(subscription)}
         />
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingRight: 26 },

@@ -5,6 +5,7 @@ import type { Server } from '../../database/servers';
 import { formatCount, formatElapsedTime, formatNumber, joinDetails } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
 import { CONTROL_MAX_SCALE, Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { ServerAvatar } from '../servers/ServerAvatar';
 import { ServerMenu } from '../servers/ServerMenu';
 
@@ -21,8 +22,15 @@ export function ServerSummary({
   lastFetchedAt,
   isRefreshing,
 }: ServerSummaryProps) {
+  const { isNarrow, isLargeText } = useTheme();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const updateText = lastFetchedAt !== null && `updated ${formatElapsedTime(lastFetchedAt)}`;
+  const status = isRefreshing ? 'updating…' : updateText;
+  const counts = joinDetails(
+    formatCount(groupCount, 'group'),
+    server.unreadCount > 0 && `${formatNumber(server.unreadCount)} unread`,
+  );
+  const hasTwoLines = status !== false && (isNarrow || isLargeText);
   return (
     <View style={styles.summary}>
       <ServerAvatar server={server} />
@@ -31,11 +39,7 @@ export function ServerSummary({
           {server.name}
         </Text>
         <Text variant="metadata" color="muted" maxScale={CONTROL_MAX_SCALE}>
-          {joinDetails(
-            formatCount(groupCount, 'group'),
-            server.unreadCount > 0 && `${formatNumber(server.unreadCount)} unread`,
-            isRefreshing ? 'updating…' : updateText,
-          )}
+          {hasTwoLines ? `${counts}\n${status}` : joinDetails(counts, status)}
         </Text>
       </View>
       <IconButton

@@ -1,5 +1,7 @@
 import { formatListDate } from '../../ui/format';
+import { InlineAlert } from '../../ui/InlineAlert';
 import { FailureAlert } from '../errors/FailureAlert';
+import { getFailurePresentation } from '../errors/getFailurePresentation';
 import type { RefreshControls } from './useRefresh';
 
 interface RefreshAlertProps {
@@ -12,12 +14,8 @@ export function RefreshAlert({ refresh, serverId, lastFetchedAt }: RefreshAlertP
   const { failure, requestRefresh } = refresh;
   if (!failure) return null;
   if (failure.code === 'offline' && lastFetchedAt !== null) {
-    return (
-      <FailureAlert
-        failure={failure}
-        message={`Showing messages from ${formatListDate(lastFetchedAt)}`}
-      />
-    );
+    const message = `Showing messages from ${formatListDate(lastFetchedAt)}`;
+    return <InlineAlert isCompact {...getFailurePresentation({ failure, message })} />;
   }
   return <FailureAlert failure={failure} serverId={serverId} onRetry={requestRefresh} />;
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { useTheme } from '../../ui/theme';
 import { PLAIN_PORT, TLS_PORT } from './parseHostInput';
 import { FieldGroup, ServerField } from './ServerField';
 import type { ServerFormValues } from './serverFormSchema';
@@ -14,6 +15,7 @@ function getDefaultPort(useTls: boolean): string {
 
 export function ConnectionSection() {
   const { control, getValues, setValue, formState } = useFormContext<ServerFormValues>();
+  const { isLargeText } = useTheme();
   const isTlsEnabled = useWatch({ control, name: 'useTls' });
   const [isPortEdited, setIsPortEdited] = useState(
     getValues('port') !== getDefaultPort(isTlsEnabled),
@@ -40,8 +42,8 @@ export function ConnectionSection() {
             placeholder="My news server"
             autoCapitalize="words"
           />
-          <View style={styles.address}>
-            <View style={styles.host}>
+          <View style={isLargeText ? styles.stackedAddress : styles.address}>
+            <View style={!isLargeText && styles.host}>
               <ServerField
                 name="host"
                 nextName="port"
@@ -50,7 +52,7 @@ export function ConnectionSection() {
                 inputMode="url"
               />
             </View>
-            <View style={styles.port}>
+            <View style={!isLargeText && styles.port}>
               <ServerField name="port" label="Port" inputMode="numeric" onChangeText={changePort} />
             </View>
           </View>
@@ -68,6 +70,7 @@ export function ConnectionSection() {
 
 const styles = StyleSheet.create({
   address: { flexDirection: 'row', gap: 12 },
-  host: { flex: 8 },
-  port: { flex: 3 },
+  stackedAddress: { gap: 12 },
+  host: { flex: 1 },
+  port: { width: 84 },
 });

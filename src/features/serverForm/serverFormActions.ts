@@ -1,6 +1,7 @@
 import type { Server } from '../../database/servers';
 import { ALL_TAGS, invalidateTags } from '../../store/baseApi';
 import type { AppThunk } from '../../store/createStore';
+import { groupListResultCleared } from '../../store/groupListSlice';
 import { refreshFailureCleared } from '../../store/refreshSlice';
 import { saveServer, type ServerInput } from '../../sync/saveServer';
 import { testConnection, type ConnectionReport } from '../../sync/testConnection';
@@ -23,6 +24,7 @@ export function submitServerForm(input: ServerInput): AppThunk<Server> {
   return async (dispatch, _getState, services) => {
     const server = await saveServer(services, input);
     dispatch(refreshFailureCleared(server.id));
+    dispatch(groupListResultCleared(server.id));
     dispatch(invalidateTags([...ALL_TAGS]));
     return server;
   };
