@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ArticleHeader } from '../../database/headers';
 import { Chip } from '../../ui/Chip';
 import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
+import { CONTROL_MAX_SCALE, Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { radii } from '../../ui/tokens';
 import { useIsOffline } from '../shell/useIsOffline';
@@ -32,8 +32,8 @@ export function NotDownloadedNote({ bodyState }: Pick<ArticleHeader, 'bodyState'
   if (!isOffline || bodyState === 'loaded') return null;
   return (
     <View style={styles.note}>
-      <Icon icon={CloudSlashIcon} size={13} color="amber" />
-      <Text variant="badge" font="medium" color="amber">
+      <Icon icon={CloudSlashIcon} size={13} color="muted" />
+      <Text variant="badge" font="medium" color="muted" maxScale={CONTROL_MAX_SCALE}>
         Not downloaded
       </Text>
     </View>

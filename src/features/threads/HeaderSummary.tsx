@@ -8,6 +8,7 @@ import { formatListDate } from '../../ui/format';
 import { HighlightedText } from '../../ui/HighlightedText';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { GUTTER } from '../../ui/tokens';
 import { getSenderLabel, getSubjectLabel } from '../headers/headerLabels';
 import { HeaderMarks, NotDownloadedNote } from '../headers/HeaderMarks';
@@ -31,6 +32,10 @@ interface HeaderSummaryProps {
 /** The subject, sender and date of a top-level row. */
 export function HeaderSummary(props: HeaderSummaryProps) {
   const { header, isUnread, isFavourite, searchField, searchText, badge, children } = props;
+  const { isLargeText, isNarrow } = useTheme();
+  // An own header also has the "You" chip on its sender line.
+  const isDateBelow = isLargeText || (isNarrow && header.isOwn);
+  const date = formatListDate(header.date);
   return (
     <View style={styles.summary}>
       {props.showsGroupName && (
@@ -55,7 +60,7 @@ export function HeaderSummary(props: HeaderSummaryProps) {
       <NotDownloadedNote bodyState={header.bodyState} />
       <View style={styles.senderLine}>
         <SenderAvatar sender={header} size={22} />
-        <View style={styles.sender}>
+        <View style={isDateBelow ? styles.stackedSender : styles.sender}>
           <HighlightedText
             text={getSenderLabel(header)}
             searchText={searchField === 'sender' ? searchText : ''}
@@ -64,8 +69,8 @@ export function HeaderSummary(props: HeaderSummaryProps) {
             numberOfLines={1}
             style={styles.senderName}
           />
-          <Text variant="metadata" color="muted">
-            {` · ${formatListDate(header.date)}`}
+          <Text variant="metadata" color="muted" numberOfLines={1} style={styles.date}>
+            {isDateBelow ? date : `· ${date}`}
           </Text>
         </View>
         <HeaderMarks isOwn={header.isOwn} isFavourite={isFavourite} />
@@ -81,9 +86,11 @@ export function HeaderSummary(props: HeaderSummaryProps) {
 const styles = StyleSheet.create({
   summary: { gap: 6, paddingTop: 12, paddingBottom: 10, paddingLeft: GUTTER, paddingRight: 14 },
   subjectLine: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
-  subject: { flex: 1 },
+  subject: { flex: 1, minWidth: 0 },
   badge: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 22 },
   senderLine: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 24 },
-  sender: { flexDirection: 'row', flexShrink: 1 },
-  senderName: { flexShrink: 1 },
+  sender: { flexDirection: 'row', flexShrink: 1, gap: 4 },
+  stackedSender: { flexShrink: 1 },
+  senderName: { flexShrink: 1, textAlign: 'left' },
+  date: { flexShrink: 0 },
 });

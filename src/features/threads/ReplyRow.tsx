@@ -1,5 +1,5 @@
 import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ArticleHeader } from '../../database/headers';
 import { Card, Divider } from '../../ui/Card';
@@ -7,21 +7,19 @@ import { formatListDate, joinDetails } from '../../ui/format';
 import { RowButton } from '../../ui/RowButton';
 import { SwipeRow } from '../../ui/SwipeRow';
 import { CONTROL_MAX_SCALE, Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { CARD_GAP, GUTTER, MIN_TOUCH_SIZE } from '../../ui/tokens';
 import { describeHeader, getSenderLabel, getSubjectLabel } from '../headers/headerLabels';
 import { HeaderMarks, NotDownloadedNote, UnreadDot } from '../headers/HeaderMarks';
 import { SenderAvatar } from '../headers/SenderAvatar';
 import { IndentGuides, MAX_INDENT_LEVEL } from './IndentGuides';
-import { useReplyActions } from './rowActions';
+import { useReplyActions, type RowHandlers } from './rowActions';
 
-interface ReplyRowProps {
+interface ReplyRowProps extends RowHandlers {
   header: ArticleHeader;
   hasNewSubject: boolean;
   hasFilteredParent: boolean;
   isLast: boolean;
-  onOpen(headerId: number): void;
-  onOpenMenu(headerId: number): void;
-  onToggle(rootId: number): void;
 }
 
 export const ReplyRow = memo(function ReplyRow({
@@ -32,17 +30,24 @@ export const ReplyRow = memo(function ReplyRow({
   onOpen,
   onOpenMenu,
   onToggle,
+  onSwipe,
 }: ReplyRowProps) {
-  const { id, depth, isRead } = header;
+  const { id, rootId, depth, isRead } = header;
+  const { isLargeText } = useTheme();
   const menuActions = useReplyActions(header);
-  const collapseThread = () => onToggle(header.rootId);
+  const handleSwipe = useCallback(() => onSwipe(rootId), [onSwipe, rootId]);
+  const date = (
+    <Text variant="metadata" color="muted" style={styles.date}>
+      {formatListDate(header.date)}
+    </Text>
+  );
   return (
     <Card hasTopEdge={false} hasBottomEdge={isLast} style={isLast && styles.lastCard}>
       <Divider />
-      <SwipeRow testId={`swipe-row-${id}`} icon={CaretUpIcon} onSwipe={collapseThread}>
+      <SwipeRow testId={`swipe-row-${id}`} icon={CaretUpIcon} onSwipe={handleSwipe}>
         <RowButton
           label={joinDetails(describeHeader(header), `level ${depth}`)}
-          actions={[{ label: 'Collapse thread', onPress: collapseThread }, ...menuActions]}
+          actions={[{ label: 'Collapse thread', onPress: () => onToggle(rootId) }, ...menuActions]}
           onPress={() => onOpen(id)}
           onLongPress={() => onOpenMenu(id)}
           style={styles.row}
@@ -68,8 +73,14 @@ export const ReplyRow = memo(function ReplyRow({
               )}
               <HeaderMarks isOwn={header.isOwn} isFavourite={header.isFavourite} />
             </View>
+            {isLargeText && date}
             {hasNewSubject && (
-              <Text variant="metadata" color={isRead ? 'muted' : 'text'} numberOfLines={2}>
+              <Text
+                variant="metadata"
+                color={isRead ? 'muted' : 'text'}
+                numberOfLines={2}
+                style={styles.subject}
+              >
                 {getSubjectLabel(header)}
               </Text>
             )}
@@ -80,9 +91,7 @@ export const ReplyRow = memo(function ReplyRow({
             )}
             <NotDownloadedNote bodyState={header.bodyState} />
           </View>
-          <Text variant="metadata" color="muted" maxScale={CONTROL_MAX_SCALE} style={styles.date}>
-            {formatListDate(header.date)}
-          </Text>
+          {!isLargeText && date}
           <UnreadDot isRead={isRead} />
         </RowButton>
       </SwipeRow>
@@ -102,5 +111,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1, paddingVertical: 8, paddingHorizontal: 8 },
   senderLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   senderName: { flexShrink: 1 },
+  subject: { textAlign: 'left' },
   date: { marginRight: 8 },
 });

@@ -1,5 +1,8 @@
+import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../ui/SearchField';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { RefreshButton } from '../refresh/RefreshButton';
+import type { RefreshControls } from '../refresh/useRefresh';
 import type { ListView } from './listView';
 
 const FILTER_OPTIONS = [
@@ -13,21 +16,27 @@ const SEARCH_FIELD_OPTIONS = [
   { value: 'sender', label: 'Sender' },
 ] as const;
 
-export function ThreadListControls({
-  view,
-  onChange,
-}: {
+interface ThreadListControlsProps {
   view: ListView;
+  refresh: RefreshControls;
   onChange(changes: Partial<ListView>): void;
-}) {
+}
+
+/** Refresh is here because a third button in the screen header would crowd out the group's name. */
+export function ThreadListControls({ view, refresh, onChange }: ThreadListControlsProps) {
   return (
     <>
-      <SegmentedControl
-        label="Show"
-        options={FILTER_OPTIONS}
-        value={view.filter}
-        onChange={(filter) => onChange({ filter })}
-      />
+      <View style={styles.filterLine}>
+        <View style={styles.filter}>
+          <SegmentedControl
+            label="Show"
+            options={FILTER_OPTIONS}
+            value={view.filter}
+            onChange={(filter) => onChange({ filter })}
+          />
+        </View>
+        <RefreshButton refresh={refresh} />
+      </View>
       <SearchField
         label="Search"
         value={view.searchText}
@@ -45,3 +54,8 @@ export function ThreadListControls({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  filterLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  filter: { flex: 1 },
+});

@@ -19,7 +19,7 @@ function NextUnreadGroupButton({ subscription }: { subscription: Subscription })
   return (
     <Button
       label="Next unread group"
-      icon={ArrowRightIcon}
+      trailingIcon={ArrowRightIcon}
       variant="secondary"
       onPress={() => router.replace(getThreadListHref(nextGroup.id))}
     />

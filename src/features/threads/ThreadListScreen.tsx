@@ -2,28 +2,25 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
-import { PencilSimpleSlashIcon } from 'phosphor-react-native/src/icons/PencilSimpleSlash';
 import { useCallback } from 'react';
 import type { Server } from '../../database/servers';
 import type { Subscription } from '../../database/subscriptions';
 import { formatCount, joinDetails } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
-import { InlineAlert } from '../../ui/InlineAlert';
 import { Screen, Toolbar } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SkeletonCards } from '../../ui/Skeleton';
-import { FailureAlert } from '../errors/FailureAlert';
 import { PendingScreen } from '../errors/PendingScreen';
 import { useGetSubscriptionQuery } from '../groups/groupsApi';
 import { describeUnreadCount } from '../headers/headerLabels';
 import { useMarkRead } from '../headers/useMarkRead';
 import { RefreshAlert } from '../refresh/RefreshAlert';
-import { RefreshButton } from '../refresh/RefreshButton';
 import { useRefresh } from '../refresh/useRefresh';
 import { useGetServerQuery } from '../servers/serversApi';
 import { getMessageHref, openCompose } from '../shell/routes';
 import { FilteredCountRow } from './FilteredCountRow';
 import { FlatHeaderList } from './FlatHeaderList';
+import { GroupNotices } from './GroupNotices';
 import { getListScope } from './listView';
 import { ThreadedList } from './ThreadedList';
 import { ThreadListControls } from './ThreadListControls';
@@ -37,15 +34,20 @@ function ThreadList({ server, subscription }: { server: Server; subscription: Su
   const refresh = useRefresh({ serverId: server.id, subscriptionId }, [subscription]);
   const { view, changeView } = useListView();
   const listScope = getListScope(subscriptionId, view);
-  const isFirstLoad = lastFetchedAt === null && (refresh.isRefreshing || !refresh.failure);
+  const hasFailed = Boolean(refresh.failure ?? errorCode);
+  const isFirstLoad = lastFetchedAt === null && (refresh.isRefreshing || !hasFailed);
   const listProps = {
     emptyState: isFirstLoad ? (
       <SkeletonCards label="Loading messages" />
     ) : (
       <ThreadListEmptyState subscription={subscription} view={view} />
     ),
-    listHeader:
-      view.filter === 'favourites' ? undefined : <FilteredCountRow subscription={subscription} />,
+    listHeader: (
+      <>
+        <GroupNotices isPostingAllowed={server.isPostingAllowed} errorCode={errorCode} />
+        {view.filter !== 'favourites' && <FilteredCountRow subscription={subscription} />}
+      </>
+    ),
     footer: <ThreadListFooter subscription={subscription} />,
     onOpen: useCallback((headerId: number) => router.push(getMessageHref(headerId, view)), [view]),
     onRefresh: refresh.requestRefresh,
@@ -55,7 +57,6 @@ function ThreadList({ server, subscription }: { server: Server; subscription: Su
   return (
     <Screen>
       <ScreenHeader title={subscription.name} subtitle={threadCount > 0 ? counts : server.name}>
-        <RefreshButton refresh={refresh} />
         <IconButton
           label="Mark group read"
           icon={ChecksIcon}
@@ -70,16 +71,8 @@ function ThreadList({ server, subscription }: { server: Server; subscription: Su
         />
       </ScreenHeader>
       <Toolbar>
-        <ThreadListControls view={view} onChange={changeView} />
+        <ThreadListControls view={view} refresh={refresh} onChange={changeView} />
         <RefreshAlert refresh={refresh} serverId={server.id} lastFetchedAt={lastFetchedAt} />
-        {errorCode && <FailureAlert failure={{ code: errorCode, detail: '' }} />}
-        {!server.isPostingAllowed && (
-          <InlineAlert
-            tone="muted"
-            icon={PencilSimpleSlashIcon}
-            title="Server does not allow posting"
-          />
-        )}
       </Toolbar>
       {listScope.layout === 'threads' ? (
         <ThreadedList scope={listScope.scope} {...listProps} />

@@ -1,7 +1,7 @@
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
 import { ChatsIcon } from 'phosphor-react-native/src/icons/Chats';
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Thread } from '../../database/threads';
 import { Card } from '../../ui/Card';
@@ -10,18 +10,19 @@ import { CountBadge } from '../../ui/CountBadge';
 import { formatCount, formatNumber, joinDetails } from '../../ui/format';
 import { RowButton } from '../../ui/RowButton';
 import { SwipeRow } from '../../ui/SwipeRow';
-import { CARD_GAP } from '../../ui/tokens';
+import { CARD_GAP, radii } from '../../ui/tokens';
 import { describeHeader } from '../headers/headerLabels';
 import { HeaderSummary } from './HeaderSummary';
-import { useThreadActions } from './rowActions';
+import { useThreadActions, type RowHandlers } from './rowActions';
 
-interface ThreadRowProps {
+// The toggle's width is that of its icons and padding, plus its count at the largest text size.
+const TOGGLE_BASE_WIDTH = 54;
+const TOGGLE_CHARACTER_WIDTH = 10;
+
+interface ThreadRowProps extends RowHandlers {
   thread: Thread;
   isExpanded: boolean;
   showsGroupName: boolean;
-  onOpen(headerId: number): void;
-  onOpenMenu(headerId: number): void;
-  onToggle(rootId: number): void;
 }
 
 export const ThreadRow = memo(function ThreadRow({
@@ -31,10 +32,14 @@ export const ThreadRow = memo(function ThreadRow({
   onOpen,
   onOpenMenu,
   onToggle,
+  onSwipe,
 }: ThreadRowProps) {
   const { header, rootId, replyCount, unreadCount } = thread;
   const menuActions = useThreadActions(thread);
+  const handleSwipe = useCallback(() => onSwipe(rootId), [onSwipe, rootId]);
   const hasReplies = replyCount > 0;
+  const countLabel = formatNumber(replyCount);
+  const toggleWidth = TOGGLE_BASE_WIDTH + countLabel.length * TOGGLE_CHARACTER_WIDTH;
   const toggleIcon = isExpanded ? CaretUpIcon : CaretDownIcon;
   const toggleAction = {
     label: isExpanded ? 'Collapse thread' : 'Expand thread',
@@ -46,7 +51,7 @@ export const ThreadRow = memo(function ThreadRow({
         testId={`swipe-row-${header.id}`}
         icon={toggleIcon}
         isEnabled={hasReplies}
-        onSwipe={toggleAction.onPress}
+        onSwipe={handleSwipe}
       >
         <RowButton
           label={joinDetails(
@@ -67,7 +72,7 @@ export const ThreadRow = memo(function ThreadRow({
             showsGroupName={showsGroupName}
             badge={<CountBadge count={unreadCount} />}
           >
-            {hasReplies && <View style={styles.toggleSpace} />}
+            {hasReplies && <View style={{ width: toggleWidth }} />}
           </HeaderSummary>
         </RowButton>
         {hasReplies && (
@@ -77,7 +82,7 @@ export const ThreadRow = memo(function ThreadRow({
             style={styles.toggle}
           >
             <Chip
-              label={formatNumber(replyCount)}
+              label={countLabel}
               tone={isExpanded ? 'violet' : 'muted'}
               icon={ChatsIcon}
               iconWeight="fill"
@@ -93,6 +98,12 @@ export const ThreadRow = memo(function ThreadRow({
 const styles = StyleSheet.create({
   collapsedCard: { marginBottom: CARD_GAP },
   // The toggle lies over the row's button, because a screen reader cannot reach a nested button.
-  toggle: { position: 'absolute', right: 0, bottom: 0, paddingVertical: 10, paddingHorizontal: 14 },
-  toggleSpace: { width: 76 },
+  toggle: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    paddingVertical: 10,
+    paddingHorizontal: 14,
+    borderRadius: radii.card,
+  },
 });

@@ -1,9 +1,15 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ThreadScope } from '../../database/threads';
 import { List } from '../../ui/List';
+import { CARD_GAP } from '../../ui/tokens';
+import { useListAnimation } from '../../ui/useListAnimation';
 import { FailureState } from '../errors/FailureState';
+import { useRunAction } from '../errors/useRunAction';
 import { useListThreadsInfiniteQuery } from '../headers/headersApi';
-import { createThreadItems } from './createThreadItems';
+import { dismissHint } from '../hints/hintActions';
+import { SwipeHint } from '../hints/SwipeHint';
+import { createThreadItems, type ThreadItem } from './createThreadItems';
 import { ReplyRow } from './ReplyRow';
 import { ReplyMenu, ThreadMenu } from './RowMenus';
 import { ThreadRow } from './ThreadRow';
@@ -31,7 +37,16 @@ export function ThreadedList({
 }: ArticleListProps<ThreadScope>) {
   const { data, currentData, error, hasNextPage, fetchNextPage } =
     useListThreadsInfiniteQuery(scope);
-  const { headersByRootId, toggleThread } = useExpandedThreads();
+  const runAction = useRunAction();
+  const { listRef, isAnimating, prepareAnimation } = useListAnimation<ThreadItem>();
+  const { headersByRootId, toggleThread } = useExpandedThreads(prepareAnimation);
+  const onSwipe = useCallback(
+    (rootId: number) => {
+      void toggleThread(rootId);
+      void runAction(dismissHint('threadRow'));
+    },
+    [toggleThread, runAction],
+  );
   const items = useMemo(
     () =>
       (data?.pages.flat() ?? [])
@@ -53,17 +68,26 @@ export function ThreadedList({
   }, [items, hasNextPage, fetchNextPage]);
 
   if (error) return <FailureState failure={error} />;
+  const rowHandlers = { onOpen, onOpenMenu: setMenuHeaderId, onToggle: toggleThread, onSwipe };
+  const hasReplies = items.some((item) => item.kind === 'thread' && item.thread.replyCount > 0);
   return (
     <>
       <List
+        ref={listRef}
         testID="thread-list"
+        isAnimating={isAnimating}
         scrollResetKey={scope.kind}
         data={items}
         keyExtractor={({ header }) => String(header.id)}
         getItemType={({ kind }) => kind}
         onEndReached={fetchNextPage}
         onRefresh={onRefresh}
-        ListHeaderComponent={listHeader}
+        ListHeaderComponent={
+          <>
+            {listHeader}
+            {hasReplies && <SwipeHint hintId="threadRow" style={styles.hint} />}
+          </>
+        }
         ListEmptyComponent={isComplete ? emptyState : null}
         ListFooterComponent={isComplete ? footer : null}
         renderItem={({ item }) =>
@@ -72,9 +96,7 @@ export function ThreadedList({
               thread={item.thread}
               isExpanded={item.isExpanded}
               showsGroupName={scope.kind === 'watched'}
-              onOpen={onOpen}
-              onOpenMenu={setMenuHeaderId}
-              onToggle={toggleThread}
+              {...rowHandlers}
             />
           ) : (
             <ReplyRow
@@ -82,9 +104,7 @@ export function ThreadedList({
               hasNewSubject={item.hasNewSubject}
               hasFilteredParent={item.hasFilteredParent}
               isLast={item.isLast}
-              onOpen={onOpen}
-              onOpenMenu={setMenuHeaderId}
-              onToggle={toggleThread}
+              {...rowHandlers}
             />
           )
         }
@@ -94,3 +114,7 @@ export function ThreadedList({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { marginBottom: CARD_GAP },
+});

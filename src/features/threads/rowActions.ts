@@ -13,6 +13,14 @@ import { useMarkRead } from '../headers/useMarkRead';
 import { useKillFileMenuItems } from '../killFile/useKillFileMenuItems';
 import { openConversation } from '../shell/routes';
 
+/** Each handler must keep its identity between renders, or every row re-renders. */
+export interface RowHandlers {
+  onOpen(headerId: number): void;
+  onOpenMenu(headerId: number): void;
+  onToggle(rootId: number): void;
+  onSwipe(rootId: number): void;
+}
+
 function createConversationAction(headerId: number): MenuItem {
   return {
     label: 'Read as conversation',

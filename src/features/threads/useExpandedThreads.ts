@@ -5,29 +5,45 @@ import { headersApi } from '../headers/headersApi';
 
 const { listThreadHeaders } = headersApi.endpoints;
 
-/** Tracks which threads are expanded and keeps their headers loaded. */
-export function useExpandedThreads() {
+/**
+ * Tracks which threads are expanded and keeps their headers loaded. `onBeforeChange` runs
+ * directly before the render that adds or removes a thread's headers.
+ */
+export function useExpandedThreads(onBeforeChange: () => void) {
   const dispatch = useAppDispatch();
+  const [queriesByRootId] = useState(() => new Map<number, { unsubscribe(): void }>());
   const [rootIds, setRootIds] = useState<number[]>([]);
 
   useEffect(() => {
-    const queries = rootIds.map((rootId) => dispatch(listThreadHeaders.initiate(rootId)));
-    return () => queries.forEach((query) => query.unsubscribe());
-  }, [dispatch, rootIds]);
+    return () => queriesByRootId.forEach((query) => query.unsubscribe());
+  }, [queriesByRootId]);
 
+  const toggleThread = useCallback(
+    async (rootId: number) => {
+      const activeQuery = queriesByRootId.get(rootId);
+      if (activeQuery) {
+        activeQuery.unsubscribe();
+        queriesByRootId.delete(rootId);
+      } else {
+        const query = dispatch(listThreadHeaders.initiate(rootId));
+        queriesByRootId.set(rootId, query);
+        await query;
+      }
+      onBeforeChange();
+      setRootIds([...queriesByRootId.keys()]);
+    },
+    [dispatch, queriesByRootId, onBeforeChange],
+  );
+
+  const selectors = useMemo(() => rootIds.map((id) => listThreadHeaders.select(id)), [rootIds]);
   const headerLists = useAppSelector(
-    (state) => rootIds.map((rootId) => listThreadHeaders.select(rootId)(state).data),
+    (state) => selectors.map((selectQuery) => selectQuery(state).data),
     shallowEqual,
   );
   const headersByRootId = useMemo(
     () => new Map(rootIds.map((rootId, index) => [rootId, headerLists[index]])),
     [rootIds, headerLists],
   );
-  const toggleThread = useCallback((rootId: number) => {
-    setRootIds((ids) =>
-      ids.includes(rootId) ? ids.filter((id) => id !== rootId) : [...ids, rootId],
-    );
-  }, []);
 
   return { headersByRootId, toggleThread };
 }

@@ -1,0 +1,66 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { flushUpdates, pressButton, renderThreadList } from '../../../test/support/renderApp';
+import { createGroupContext } from '../../../test/support/testContext';
+import * as headerLabels from '../headers/headerLabels';
+
+const ARTICLES = [
+  { id: 'a' },
+  { id: 'b' },
+  { id: 'c' },
+  { id: 'c1', references: ['c'], subject: 'First reply' },
+  { id: 'c2', references: ['c'], subject: 'Second reply' },
+];
+
+/** Returns the subject of a row for each of its renders. A render calls describeHeader once. */
+async function listRowRenders(performAction: () => Promise<void>): Promise<string[]> {
+  const describeHeader = jest.spyOn(headerLabels, 'describeHeader');
+  await performAction();
+  const subjects = describeHeader.mock.calls.map(([header]) => header.subject);
+  describeHeader.mockRestore();
+  return subjects.sort();
+}
+
+async function markRowRead(rowName: RegExp) {
+  fireEvent(screen.getByRole('button', { name: rowName }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'Mark read' },
+  });
+  await flushUpdates();
+}
+
+test('marking one article read renders only its row', async () => {
+  await renderThreadList(await createGroupContext(ARTICLES));
+
+  const renders = await listRowRenders(() => markRowRead(/^Subject b/));
+
+  expect(renders).toEqual(['Subject b']);
+});
+
+test('marking a reply read renders only its row and the row of its thread', async () => {
+  await renderThreadList(await createGroupContext(ARTICLES));
+  await pressButton(/^Expand thread/);
+
+  const renders = await listRowRenders(() => markRowRead(/^First reply/));
+
+  expect(renders).toEqual(['First reply', 'Subject c']);
+});
+
+test('expanding a thread renders no row of another thread', async () => {
+  await renderThreadList(await createGroupContext(ARTICLES));
+
+  const renders = await listRowRenders(() => pressButton(/^Expand thread/));
+
+  expect(renders).toEqual(['First reply', 'Second reply', 'Subject c']);
+});
+
+test('a double tap on a row pushes one screen', async () => {
+  const context = await createGroupContext(ARTICLES);
+  const app = await renderThreadList(context);
+  const row = screen.getByRole('button', { name: /^Subject a/ });
+
+  fireEvent.press(row);
+  fireEvent.press(row);
+  await flushUpdates();
+  await pressButton('Back');
+
+  expect(app.getPathname()).toBe(`/group/${context.subscriptionId}`);
+});
