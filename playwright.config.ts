@@ -25,7 +25,8 @@ export default defineConfig<ScreenshotOptions>({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
-    { name: 'screenshots', testDir: 'test/screenshots' },
+    // One test captures up to a dozen states in five variants.
+    { name: 'screenshots', testDir: 'test/screenshots', timeout: 480_000 },
     { name: 'large-text', testDir: 'test/screenshots', use: { textScale: LARGE_TEXT_SCALE } },
   ],
   webServer: {

@@ -41,7 +41,6 @@ export const test = previewTest.extend<ScreenshotOptions & Fixtures>({
     await applyVariant(page, app.session, DEFAULT_VARIANT);
 
     await provideFixture(async (name) => {
-      await waitForStableLayout(page);
       for (const variant of variants) {
         await applyVariant(page, app.session, variant);
         await waitForStableLayout(page);
