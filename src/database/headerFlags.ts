@@ -37,8 +37,8 @@ async function setFlag(
 function includeCrossposts({ condition, parameters }: SqlCondition): SqlCondition {
   return {
     // Selecting by id makes SQLite visit the rows in file order, not in Message-ID order.
-    condition: `id IN (SELECT id FROM headers
-      WHERE message_id IN (SELECT message_id FROM headers WHERE ${condition}))`,
+    condition: `id IN (SELECT id FROM (SELECT message_id FROM headers WHERE ${condition})
+      CROSS JOIN headers USING (message_id))`,
     parameters,
   };
 }
