@@ -7,6 +7,7 @@ import { HighlightedText } from '../../ui/HighlightedText';
 import { CONTROL_MAX_SCALE, Text } from '../../ui/Text';
 import { CARD_GAP, GUTTER } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { getDirectionStyle } from '../articleBody/getDirectionStyle';
 import { getSenderLabel, getSubjectLabel } from '../headers/headerLabels';
 import { UnreadDot } from '../headers/HeaderMarks';
 import { SenderAvatar } from '../headers/SenderAvatar';
@@ -67,6 +68,7 @@ export function ExcerptCard(props: ExcerptCardProps) {
           font={article.isRead ? 'medium' : 'bold'}
           color={article.isRead ? 'muted' : 'text'}
           numberOfLines={3}
+          style={getDirectionStyle(article.subject)}
         />
         {excerpt !== '' && (
           <HighlightedText
@@ -75,6 +77,7 @@ export function ExcerptCard(props: ExcerptCardProps) {
             variant="secondary"
             color="muted"
             numberOfLines={2}
+            style={getDirectionStyle(excerpt)}
           />
         )}
         {note}

@@ -27,20 +27,25 @@ export function InboxList({ kind, emptyState, onRefresh }: InboxListProps) {
   const newestSentId = kind === 'sent' ? headers[0]?.id : undefined;
 
   useEffect(() => {
-    if (!headerQuery.isLoading) void runAction(prefetchExcerptBodies(kind));
-  }, [runAction, kind, headerQuery.isLoading, newestSentId]);
+    if (headerQuery.isSuccess) void runAction(prefetchExcerptBodies(kind));
+  }, [runAction, kind, headerQuery.isSuccess, newestSentId]);
 
   const { error, refetch } = draftQuery.error ? draftQuery : headerQuery;
-  if (error) return <FailureState failure={error} onRetry={() => refetch()} />;
+
+  function renderEmptyState() {
+    if (error) return <FailureState failure={error} onRetry={() => refetch()} />;
+    return isLoading ? <SkeletonCards label="Loading messages" /> : emptyState;
+  }
+
   return (
     <List
       testID="inbox-list"
-      data={isLoading ? [] : items}
+      data={isLoading || error ? [] : items}
       keyExtractor={(item) => `${item.kind}-${item.value.id}`}
       getItemType={(item) => item.kind}
       onEndReached={headerQuery.fetchNextPage}
       onRefresh={onRefresh}
-      ListEmptyComponent={isLoading ? <SkeletonCards label="Loading messages" /> : emptyState}
+      ListEmptyComponent={renderEmptyState()}
       renderItem={({ item }) =>
         item.kind === 'header' ? (
           <ArticleCard header={item.value} />

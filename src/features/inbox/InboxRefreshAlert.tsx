@@ -1,5 +1,7 @@
 import { useAppSelector } from '../../store/hooks';
+import { InlineAlert } from '../../ui/InlineAlert';
 import { FailureAlert } from '../errors/FailureAlert';
+import { getFailurePresentation } from '../errors/getFailurePresentation';
 import { useListServersQuery } from '../servers/serversApi';
 import { useIsOffline } from '../shell/useIsOffline';
 
@@ -10,9 +12,8 @@ export function InboxRefreshAlert({ onRetry }: { onRetry(): void }) {
   const isOffline = useIsOffline();
 
   if (isOffline) {
-    return (
-      <FailureAlert failure={{ code: 'offline', detail: '' }} message="Showing saved messages" />
-    );
+    const presentation = getFailurePresentation({ failure: { code: 'offline', detail: '' } });
+    return <InlineAlert isCompact {...presentation} message="Showing saved messages" />;
   }
   for (const { id, name } of servers) {
     const failure = failuresByServerId[id];

@@ -35,7 +35,7 @@ export function KillFileRulesScreen() {
           <EmptyState
             icon={SpeakerSlashIcon}
             title="Nothing is muted"
-            message="Touch and hold a thread to mute it or its sender, or add a rule here."
+            message="Press and hold a thread to mute it or its sender, or add a rule here."
           >
             {addButton}
           </EmptyState>

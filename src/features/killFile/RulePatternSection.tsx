@@ -13,6 +13,7 @@ const PATTERN_FIELDS = {
     name: 'text',
     label: 'Name or address',
     hint: 'A name, a whole address, or @example.org for everyone there.',
+    inputMode: 'email',
   },
   subject: {
     name: 'text',
@@ -61,6 +62,7 @@ export function RulePatternSection() {
           <FormTextField<RuleFormValues>
             key={kind.value}
             autoCapitalize="none"
+            autoComplete="off"
             autoCorrect={false}
             returnKeyType="done"
             {...PATTERN_FIELDS[kind.value]}

@@ -33,7 +33,8 @@ test('the preview lists the new groups without subscribing', async () => {
   await pickFile(context, createDocument('example.test: 1-2\nexample.other! 1'));
 
   expect(screen.getByText('Subscribes to 1 new group')).toBeOnTheScreen();
-  expect(screen.getByText('example.test')).toBeOnTheScreen();
+  // A zero-width space lets the name wrap after its dot.
+  expect(screen.getByText('example.\u200btest')).toBeOnTheScreen();
   expect(await listSubscriptions(context.database, context.server.id)).toEqual([]);
 });
 

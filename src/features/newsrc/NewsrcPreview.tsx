@@ -20,11 +20,12 @@ function EntryRow({ entry, charset }: { entry: PlannedEntry; charset: string }) 
   return (
     <ListRowContent
       title={name}
+      titleWrapsAtDots
       subtitle={joinDetails(
         !entry.isNewSubscription && 'Already subscribed',
         readCount === 0 ? 'Nothing read' : `${formatNumber(readCount)} read`,
       )}
-      maxLineCount={2}
+      maxLineCount={3}
       leading={<Avatar shape="square" size={34} content={HashIcon} tone={hashToTone(name)} />}
       trailing={entry.isNewSubscription && <Chip label="New" tone="green" />}
     />

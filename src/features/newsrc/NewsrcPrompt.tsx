@@ -57,6 +57,7 @@ export function NewsrcPrompt({ server, rejectedFile, children }: NewsrcPromptPro
     <ScrollView contentContainerStyle={contentPadding}>
       {rejectedFile ? (
         <EmptyState
+          isCompact
           icon={WarningIcon}
           tone="amber"
           {...describeRejection(rejectedFile, server.defaultCharset)}
@@ -65,6 +66,7 @@ export function NewsrcPrompt({ server, rejectedFile, children }: NewsrcPromptPro
         </EmptyState>
       ) : (
         <EmptyState
+          isCompact
           icon={FileArrowDownIcon}
           title="Bring your groups with you"
           message="A .newsrc file lists your groups and what you have read. You see what it adds before anything changes."

@@ -19,30 +19,34 @@ export function SearchResults({ searchText }: { searchText: string }) {
     isSearching && 'Searching…',
   );
 
-  if (error) return <FailureState failure={error} onRetry={retrySearch} />;
+  function renderEmptyState() {
+    if (error) return <FailureState failure={error} onRetry={retrySearch} />;
+    if (isSearching || (isFetching && headerIds.length > 0))
+      return <SkeletonCards label="Searching" />;
+    return (
+      <EmptyState
+        icon={MagnifyingGlassIcon}
+        tone="muted"
+        title="No results"
+        message="Try other words. The text of a message is searched once you have opened or downloaded it."
+      />
+    );
+  }
+
   return (
     <List
       testID="search-results"
-      data={headers}
+      data={error ? [] : headers}
       keyExtractor={({ id }) => String(id)}
-      ListHeaderComponent={headers.length > 0 ? <SectionLabel>{summary}</SectionLabel> : null}
+      ListHeaderComponent={
+        headers.length > 0 && !error ? <SectionLabel>{summary}</SectionLabel> : null
+      }
       ListFooterComponent={
         hasMore ? (
           <Button label="Show older results" variant="secondary" onPress={loadMore} />
         ) : null
       }
-      ListEmptyComponent={
-        isSearching || (isFetching && headerIds.length > 0) ? (
-          <SkeletonCards label="Searching" />
-        ) : (
-          <EmptyState
-            icon={MagnifyingGlassIcon}
-            tone="muted"
-            title="No results"
-            message="Try other words. The text of a message is searched once you have opened or downloaded it."
-          />
-        )
-      }
+      ListEmptyComponent={renderEmptyState()}
       renderItem={({ item: header }) => <ArticleCard header={header} searchText={searchText} />}
     />
   );

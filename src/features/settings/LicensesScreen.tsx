@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RowCardItem } from '../../ui/Card';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
@@ -36,9 +36,10 @@ export function LicensesScreen() {
           subtitle={openWork.license}
           onClose={() => setOpenWork(undefined)}
         >
-          <Text variant="secondary" style={styles.licenseText}>
-            {openWork.text}
-          </Text>
+          {/* A keyboard can scroll the sheet only when something in it takes the focus. */}
+          <View tabIndex={0} style={styles.licenseText}>
+            <Text variant="secondary">{openWork.text}</Text>
+          </View>
         </Sheet>
       )}
     </Screen>

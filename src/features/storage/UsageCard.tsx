@@ -9,47 +9,53 @@ import type { StorageUsage } from './storageApi';
 
 interface UsageCategory {
   title: string;
-  subtitle: string;
+  subtitle?: string;
   byteCount: number;
   tone: Tone;
 }
 
-function listCategories(usage: StorageUsage): UsageCategory[] {
+const MEASURING_LABEL = 'Measuring…';
+
+function listCategories(usage?: StorageUsage): UsageCategory[] {
   return [
     {
       title: 'Messages',
-      subtitle: joinDetails(
-        `${formatNumber(usage.headerCount)} listed`,
-        `${formatNumber(usage.bodyCount)} downloaded`,
-      ),
-      byteCount: usage.databaseBytes,
+      subtitle:
+        usage &&
+        joinDetails(
+          `${formatNumber(usage.headerCount)} listed`,
+          `${formatNumber(usage.bodyCount)} downloaded`,
+        ),
+      byteCount: usage?.databaseBytes ?? 0,
       tone: 'violet',
     },
     {
       title: 'Pictures and files',
       subtitle: 'From messages you have opened',
-      byteCount: usage.cacheFileBytes,
+      byteCount: usage?.cacheFileBytes ?? 0,
       tone: 'green',
     },
     {
       title: 'Pictures in drafts',
-      subtitle: formatCount(usage.draftCount, 'draft'),
-      byteCount: usage.documentFileBytes,
+      subtitle: usage && formatCount(usage.draftCount, 'draft'),
+      byteCount: usage?.documentFileBytes ?? 0,
       tone: 'amber',
     },
   ];
 }
 
-/** `usage` is undefined while it is being measured. */
+/** `usage` is undefined while it is being measured. The rows show meanwhile, so nothing shifts. */
 export function UsageCard({ usage }: { usage?: StorageUsage }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const categories = usage ? listCategories(usage) : [];
+  const categories = listCategories(usage);
   const totalBytes = categories.reduce((sum, { byteCount }) => sum + byteCount, 0);
   return (
     <RowCard>
       <View style={styles.summary}>
-        <Text variant="largeTitle">{usage ? formatByteCount(totalBytes) : 'Measuring…'}</Text>
+        <Text variant="largeTitle" maxScale={CONTROL_MAX_SCALE}>
+          {usage ? formatByteCount(totalBytes) : MEASURING_LABEL}
+        </Text>
         <View style={styles.bar}>
           {categories
             .filter(({ byteCount }) => byteCount > 0)
@@ -65,11 +71,11 @@ export function UsageCard({ usage }: { usage?: StorageUsage }) {
         <ListRowContent
           key={title}
           title={title}
-          subtitle={subtitle}
+          subtitle={subtitle ?? MEASURING_LABEL}
           leading={<View style={[styles.dot, { backgroundColor: colors[tone] }]} />}
           trailing={
             <Text variant="secondary" font="semibold" color="muted" maxScale={CONTROL_MAX_SCALE}>
-              {formatByteCount(byteCount)}
+              {usage && formatByteCount(byteCount)}
             </Text>
           }
         />
