@@ -30,26 +30,57 @@ function waitForReadCount(app: PreviewApp, readCount: number): Promise<void> {
   return expect(app.getText(`messages · ${POST_COUNT - readCount} unread`)).toBeVisible();
 }
 
-test.beforeEach(async ({ app, fakeServer }) => {
-  addThread(fakeServer);
+test.describe('read state', () => {
+  test.beforeEach(async ({ app, fakeServer }) => {
+    addThread(fakeServer);
+    await app.launchApp();
+    await app.tapButtons(/^Example News/, /^sci\.astro\.amateur/);
+    await openConversation(app);
+    await waitForReadCount(app, 1);
+  });
+
+  test('Next unread scrolls to the next post, which becomes read', async ({ app }) => {
+    await app.tapButtons('Next unread');
+
+    await waitForReadCount(app, 2);
+    await expect(app.getText('Night 2.')).toBeInViewport();
+  });
+
+  test('a conversation reopens at its first unread post', async ({ app }) => {
+    await app.tapButtons('Back');
+
+    await openConversation(app);
+
+    await waitForReadCount(app, 2);
+    await expect(app.getText('Night 2.')).toBeInViewport();
+  });
+});
+
+/** Runs in the page: returns the largest overlap of two posts in any frame until all have loaded. */
+async function measureMaxOverlap(): Promise<number> {
+  let maxOverlap = 0;
+  while (document.querySelector('[aria-label="Loading message"]')) {
+    await new Promise(requestAnimationFrame);
+    const boxes = Array.from(document.querySelectorAll('[data-testid=post]'), (post) =>
+      post.getBoundingClientRect(),
+    ).sort((first, second) => first.top - second.top);
+    boxes.forEach(({ top }, index) => {
+      maxOverlap = Math.max(maxOverlap, (boxes[index - 1]?.bottom ?? top) - top);
+    });
+  }
+  return maxOverlap;
+}
+
+test('posts do not overlap while their bodies arrive', async ({ app, page, fakeServer }) => {
   await app.launchApp();
   await app.tapButtons(/^Example News/, /^sci\.astro\.amateur/);
-  await openConversation(app);
-  await waitForReadCount(app, 1);
-});
+  const releaseResponses = fakeServer.delayResponse('ARTICLE');
+  await app.longPressElement(app.getButton(/^Jupiter through/));
+  await app.tapButtons('Read as conversation');
+  await page.getByTestId('post').nth(1).getByLabel('Loading message').waitFor();
 
-test('Next unread scrolls to the next post, which becomes read', async ({ app }) => {
-  await app.tapButtons('Next unread');
+  const maxOverlap = page.evaluate(measureMaxOverlap);
+  releaseResponses();
 
-  await waitForReadCount(app, 2);
-  await expect(app.getText('Night 2.')).toBeInViewport();
-});
-
-test('a conversation reopens at its first unread post', async ({ app }) => {
-  await app.tapButtons('Back');
-
-  await openConversation(app);
-
-  await waitForReadCount(app, 2);
-  await expect(app.getText('Night 2.')).toBeInViewport();
+  expect(await maxOverlap).toBeLessThanOrEqual(1);
 });

@@ -1,3 +1,4 @@
+import { pickFile } from './pickFile';
 import type { PreviewApp } from './PreviewApp';
 
 export const PHOTO_METADATA = 'Exif\0\0GPS 51.4769 N';
@@ -25,7 +26,5 @@ export async function attachPhoto(app: PreviewApp): Promise<void> {
     ...Buffer.from(PHOTO_METADATA),
   ]);
   const buffer = Buffer.concat([jpeg.subarray(0, 2), segment, jpeg.subarray(2)]);
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.tapButtons('Add picture');
-  await (await fileChooser).setFiles({ name: 'IMG_0001.jpg', mimeType: 'image/jpeg', buffer });
+  await pickFile(app, 'Add picture', { name: 'IMG_0001.jpg', mimeType: 'image/jpeg', buffer });
 }
