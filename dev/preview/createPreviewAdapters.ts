@@ -1,5 +1,4 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
-import { openSqliteConnection } from '../../src/adapters/phone/openSqliteConnection';
 import type { Adapters } from '../../src/adapters/types';
 import { addDemoServer } from './addDemoServer';
 import { browserSharing, createBrowserNetworkMonitor, pickBrowserDocument } from './browserDevices';
@@ -7,6 +6,7 @@ import { browserImageLibrary } from './browserImageLibrary';
 import { createCacheFileStore, createLocalStore, deleteBrowserStorage } from './browserStorage';
 import { IframeHtmlView } from './IframeHtmlView';
 import { openBridgeSocket } from './openBridgeSocket';
+import { openBrowserDatabase } from './openBrowserDatabase';
 
 const PROFILE_NAMES = ['demo', 'empty'];
 
@@ -34,7 +34,7 @@ export function createPreviewAdapters(): Adapters {
         await deleteDatabaseAsync(databaseName);
         await deleteBrowserStorage(`${profile.name}.`);
       }
-      const connection = await openSqliteConnection(databaseName);
+      const connection = await openBrowserDatabase(databaseName);
       if (profile.name === 'demo')
         await addDemoServer({ ...adapters, openDatabase: async () => connection });
       return connection;
