@@ -1,10 +1,12 @@
 import { Text as NativeText } from 'react-native';
 import { findSearchMatch } from '../primitives/findSearchMatch';
 import { Text, type TextProps } from './Text';
-import { createStyles } from './theme';
+import { createStyles, useTheme } from './theme';
 import { fontFamilies } from './tokens';
 
 const ZERO_WIDTH_SPACE = '\u200b';
+// At a regular text size, a name up to this length fits on one line and is left unchanged.
+const MAX_SINGLE_LINE_LENGTH = 22;
 
 interface HighlightedTextProps extends Omit<TextProps, 'children'> {
   text: string;
@@ -17,9 +19,11 @@ interface HighlightedTextProps extends Omit<TextProps, 'children'> {
 export function HighlightedText(props: HighlightedTextProps) {
   const { text, searchText = '', wrapsAtDots, ...textProps } = props;
   const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const needsBreaks = wrapsAtDots && (isLargeText || text.length > MAX_SINGLE_LINE_LENGTH);
   const match = findSearchMatch(text, searchText);
   const formatPart = (part: string) =>
-    wrapsAtDots ? part.replaceAll('.', `.${ZERO_WIDTH_SPACE}`) : part;
+    needsBreaks ? part.replaceAll('.', `.${ZERO_WIDTH_SPACE}`) : part;
   if (!match) return <Text {...textProps}>{formatPart(text)}</Text>;
   const { startIndex, endIndex } = match;
   return (
