@@ -15,7 +15,8 @@ export function mergeRanges(ranges: NumberRange[]): NumberRange[] {
       mergedRanges[mergedRanges.length - 1] = { low: lastRange.low, high: range.high };
     }
   }
-  return mergedRanges;
+  // The copy drops the capacity that `push` reserves, which adds up over the groups of a .newsrc.
+  return mergedRanges.slice();
 }
 
 /** Both arguments must be ascending and disjoint, as mergeRanges returns them. */

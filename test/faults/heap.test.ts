@@ -24,6 +24,10 @@ test.each<[HeapScenario, unknown]>([
   ['flowedOneByteLines', 10_999_999],
   ['quotedPrintableEscapes', 2_750_000],
   ['largestNewsrc', 2_700_000],
+  ['newsrcOfMostGroupsAndRanges', 500_000],
+  ['newsrcOfShortGroupLines', 'limitExceeded'],
+  ['newsrcOfShortRanges', 'limitExceeded'],
+  ['newsrcOfRepeatedLines', 'limitExceeded'],
 ])('%s ends within a 256 MB heap', (scenario, expectedResult) => {
   expect(results[scenario]).toEqual(expectedResult);
 });

@@ -1,3 +1,4 @@
+import { MAX_GROUP_COUNT } from '../../primitives/limits';
 import { parseNewsrc } from './parseNewsrc';
 
 const EXPECTED_ENTRIES = [
@@ -47,4 +48,12 @@ test.each([
   ['a name too long for a command', `${'a'.repeat(498)}:`],
 ])('reports the number of a line with %s', (_description, line) => {
   expect(() => parseNewsrc(`comp.lang.c: 1\r\n\r\n${line}\r\n`)).toThrow('line 3');
+});
+
+test('rejects more groups than a server can have', () => {
+  const lines = Array.from({ length: MAX_GROUP_COUNT + 1 }, (_, index) => `group${index}!`);
+
+  expect(() => parseNewsrc(lines.join('\n'))).toThrow(
+    expect.objectContaining({ code: 'limitExceeded' }),
+  );
 });

@@ -1,3 +1,5 @@
+import { AppError } from '../../primitives/AppError';
+import { MAX_GROUP_COUNT } from '../../primitives/limits';
 import type { NumberRange } from '../../primitives/numberRange';
 import { mergeRanges } from '../../primitives/rangeSets';
 import { splitIntoSlices } from '../../primitives/splitIntoSlices';
@@ -12,6 +14,12 @@ const RANGE = /^(\d{1,16})(?:[ \t]*-[ \t]*(\d{1,16}))?$/;
 const OPTIONS_PREFIX = /^options(?:[ \t]|$)/;
 const INDENTATION = /^[ \t]/;
 
+// In memory a short line or range takes many times its size in the file.
+const MAX_LINE_COUNT = 2 * MAX_GROUP_COUNT;
+const MAX_RANGE_COUNT = 3_000_000;
+// A group takes about as much memory as this many ranges.
+const RANGE_COUNT_PER_GROUP = 4;
+
 export class NewsrcSyntaxError extends Error {
   constructor(
     readonly lineNumber: number,
@@ -20,6 +28,20 @@ export class NewsrcSyntaxError extends Error {
     super(`Invalid .newsrc line ${lineNumber}: expected a group name, ":" or "!", and ranges`);
     this.name = 'NewsrcSyntaxError';
   }
+}
+
+function assertWithinLimit(itemName: string, count: number, maxCount: number): void {
+  if (count > maxCount) {
+    throw new AppError('limitExceeded', `.newsrc ${itemName} count exceeds ${maxCount}`);
+  }
+}
+
+function countCommas(text: string): number {
+  let commaCount = 0;
+  for (let offset = text.indexOf(','); offset !== -1; offset = text.indexOf(',', offset + 1)) {
+    commaCount++;
+  }
+  return commaCount;
 }
 
 function parseRange(text: string): NumberRange | null {
@@ -41,22 +63,32 @@ function parseRangeList(text: string): NumberRange[] | null {
   return ranges.every((range) => range !== null) ? mergeRanges(ranges) : null;
 }
 
-/** Returns null when `line` is not a group line. The ranges may overlap. */
+/** Returns null when `line` is not a group line. */
 function parseGroupLine(line: string): NewsrcEntry | null {
   const [prefix, name, mark] = GROUP_PREFIX.exec(line) ?? [];
   if (!prefix || !name) return null;
   const readRanges = splitIntoSlices(line.slice(prefix.length), ',').flatMap(parseRangeList);
   if (!readRanges.every((range) => range !== null)) return null;
-  return { name, isSubscribed: mark === ':', readRanges };
+  return { name, isSubscribed: mark === ':', readRanges: mergeRanges(readRanges) };
 }
 
 /**
  * Parses lines such as "comp.lang.c: 1-40,42". Names are returned as they stand, so `text` may be a
- * ByteString. The lines of a repeated group are merged. Throws NewsrcSyntaxError for other lines.
+ * ByteString. The lines of a repeated group are merged. Throws NewsrcSyntaxError for other lines,
+ * and AppError `limitExceeded` for too many lines, ranges or groups.
  */
 export function parseNewsrc(text: string): NewsrcEntry[] {
+  const lines = text.replace(BYTE_ORDER_MARK, '').split(/\r\n|\r|\n/, MAX_LINE_COUNT + 1);
+  assertWithinLimit('line', lines.length, MAX_LINE_COUNT);
+  const commaCount = countCommas(text);
+  assertWithinLimit('range', commaCount, MAX_RANGE_COUNT);
+  const maxGroupCount = Math.min(
+    MAX_GROUP_COUNT,
+    Math.floor((MAX_RANGE_COUNT - commaCount) / RANGE_COUNT_PER_GROUP),
+  );
+
   const entriesByName = new Map<string, NewsrcEntry>();
-  const lines = text.replace(BYTE_ORDER_MARK, '').split(/\r\n|\r|\n/);
+  const repeatedEntries = new Set<NewsrcEntry>();
   let isInOptions = false;
 
   for (const [lineIndex, line] of lines.entries()) {
@@ -73,12 +105,12 @@ export function parseNewsrc(text: string): NewsrcEntry[] {
     if (earlierEntry) {
       earlierEntry.isSubscribed ||= entry.isSubscribed;
       for (const range of entry.readRanges) earlierEntry.readRanges.push(range);
+      repeatedEntries.add(earlierEntry);
     } else {
       entriesByName.set(entry.name, entry);
+      assertWithinLimit('group', entriesByName.size, maxGroupCount);
     }
   }
-  return Array.from(entriesByName.values(), (entry) => ({
-    ...entry,
-    readRanges: mergeRanges(entry.readRanges),
-  }));
+  for (const entry of repeatedEntries) entry.readRanges = mergeRanges(entry.readRanges);
+  return [...entriesByName.values()];
 }

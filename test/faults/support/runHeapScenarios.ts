@@ -8,6 +8,7 @@ import { fetchOverviews } from '../../../src/nntp/fetchOverviews';
 import { listActiveGroups } from '../../../src/nntp/listGroups';
 import { NntpClient } from '../../../src/nntp/NntpClient';
 import { convertToFailure } from '../../../src/primitives/AppError';
+import { MAX_GROUP_COUNT, MAX_NEWSRC_BYTES } from '../../../src/primitives/limits';
 import { FakeNetwork } from '../../fakes/FakeNetwork';
 import { FakeNntpServer } from '../../fakes/FakeNntpServer';
 import { DEFAULT_GROUP, formatMessageId } from '../../fakes/formatArticle';
@@ -73,6 +74,16 @@ function decodeRepeatedText(header: string, text: string): string {
   return decodeArticle(rawBytes, { defaultCharset: 'utf-8' }).textPart;
 }
 
+/** Writes into a Buffer, because millions of temporary strings would themselves fill the heap. */
+function formatGroupLines(groupCount: number, rangeList: string): string {
+  const bytes = Buffer.alloc(MAX_NEWSRC_BYTES);
+  let offset = 0;
+  for (let index = 0; index < groupCount; index++) {
+    offset += bytes.write(`${index.toString(36)}:${rangeList}\n`, offset);
+  }
+  return bytes.toString('latin1', 0, offset).trimEnd();
+}
+
 const SCENARIOS = {
   endlessStatusLine() {
     setRepeatedResponse('GREETING', '200 ', 'x');
@@ -119,6 +130,19 @@ const SCENARIOS = {
   async largestNewsrc() {
     const oddNumbers = new Uint32Array(2_700_000).map((_, index) => 2 * index + 1);
     return parseNewsrc(`a.b: ${oddNumbers.join()}`)[0]?.readRanges.length;
+  },
+  async newsrcOfMostGroupsAndRanges() {
+    return parseNewsrc(formatGroupLines(MAX_GROUP_COUNT, '1,3,5')).length;
+  },
+  async newsrcOfShortGroupLines() {
+    return parseNewsrc(formatGroupLines(3_000_000, '')).length;
+  },
+  async newsrcOfShortRanges() {
+    return parseNewsrc(formatGroupLines(MAX_GROUP_COUNT, '1,3,5,7,9,11,13,15,17,19,21,23,25'))
+      .length;
+  },
+  async newsrcOfRepeatedLines() {
+    return parseNewsrc('a:1\n'.repeat(5_000_000)).length;
   },
 };
 
