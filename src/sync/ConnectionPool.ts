@@ -3,6 +3,7 @@ import type { Database } from '../database/Database';
 import { getServer, setAuthFailed, setPostingAllowed } from '../database/servers';
 import { NntpClient } from '../nntp/NntpClient';
 import { createConnectionSettings } from './connectionSettings';
+import { findSecret } from './findSecret';
 
 /** `interactive` carries what the user is waiting on, so that it never queues behind `bulk`. */
 export type ConnectionRole = 'interactive' | 'bulk';
@@ -67,9 +68,8 @@ export class ConnectionPool {
       isOffline: () => adapters.network.getState().isOffline,
       async getSettings() {
         const server = await getServer(database, serverId);
-        // Android throws for a value that it cannot decrypt. Entering the password again fixes that.
         const password = server.requiresLogin
-          ? await adapters.secureStore.getItem(server.passwordRef).catch(() => null)
+          ? await findSecret(adapters, server.passwordRef)
           : null;
         return createConnectionSettings(server, password);
       },

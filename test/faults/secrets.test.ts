@@ -1,7 +1,10 @@
 import { inspect } from 'node:util';
 import { TEST_CREDENTIALS, WRONG_PASSWORD } from '../../dev/testCredentials';
+import { postDraft } from '../../src/sync/postDraft';
 import { saveServer } from '../../src/sync/saveServer';
+import { getCancelSecretKey } from '../../src/sync/secureStoreKeys';
 import { FakeNntpServer } from '../fakes/FakeNntpServer';
+import { DRAFT_ID } from '../support/draftFixtures';
 import { createFaultContext, type FaultContext } from './support/faultContext';
 import { fillDisk } from './support/interceptWrites';
 import { getFailure, NETWORK_OPERATIONS } from './support/operations';
@@ -73,6 +76,18 @@ test('a password that the secure store cannot decrypt counts as missing', async 
   jest.spyOn(adapters.secureStore, 'getItem').mockRejectedValue(new Error('Could not decrypt'));
 
   await expect(refreshServer()).rejects.toMatchObject({ code: 'passwordMissing' });
+});
+
+test('a cancel secret that the secure store cannot decrypt does not prevent posting', async () => {
+  const { adapters, services, server, fakeServer } = await createFaultContext();
+  jest.spyOn(adapters.secureStore, 'getItem').mockImplementation(async (key) => {
+    if (key === getCancelSecretKey(server.id)) throw new Error('Could not decrypt');
+    return password;
+  });
+
+  await postDraft(services, DRAFT_ID);
+
+  expect(fakeServer.postedArticles).toHaveLength(1);
 });
 
 test('the stored password is not sent to a changed host', async () => {
