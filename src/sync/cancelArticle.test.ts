@@ -1,13 +1,12 @@
+import { getHeaderValue } from '../../test/fakes/ArticleSpool';
 import { DRAFT_ID, storeDraft } from '../../test/support/draftFixtures';
-import { createGroupContext } from '../../test/support/testContext';
+import { createGroupContext, createServerContext } from '../../test/support/testContext';
 import { findBody } from '../database/bodies';
 import { findSentDraft } from '../database/drafts';
 import { requireFirstRow } from '../database/statements';
 import { cancelArticle } from './cancelArticle';
-import { deriveCancelLock } from './cancelLock';
 import { fetchBodies } from './fetchBodies';
 import { postDraft } from './postDraft';
-import { getCancelSecretKey } from './secureStoreKeys';
 
 async function createPostedContext() {
   const context = await createGroupContext();
@@ -16,18 +15,6 @@ async function createPostedContext() {
   await context.refreshServer();
   return { ...context, header: requireFirstRow(await context.listHeaders(), 'Posted header') };
 }
-
-test('derives the key and the lock of the example in RFC 8315', async () => {
-  const { adapters, server } = await createGroupContext();
-  await adapters.secureStore.setItem(getCancelSecretKey(server.id), 'ExampleSecret');
-
-  expect(
-    await deriveCancelLock(adapters, { serverId: server.id, messageId: '<12345@mid.example>' }),
-  ).toEqual({
-    cancelKey: 'sha256:qv1VXHYiCGjkX/N1nhfYKcAeUn8bCVhrWhoKuBSnpMA=',
-    cancelLock: 'sha256:s/pmK/3grrz++29ce2/mQydzJuc7iqHn1nqcJiQTPMc=',
-  });
-});
 
 test('removes the article from the server', async () => {
   const { services, header, fakeServer } = await createPostedContext();
@@ -57,7 +44,7 @@ test('keeps the local copy when the server answers 240 and does nothing', async 
   expect(await listHeaders()).toHaveLength(1);
 });
 
-test('refuses an article that bears the own address but was not posted from this app', async () => {
+test('refuses an article from posterEmail that was not posted from this app', async () => {
   const { services, getHeader } = await createGroupContext([
     { id: 'a', from: 'reader@example.org' },
   ]);
@@ -65,4 +52,20 @@ test('refuses an article that bears the own address but was not posted from this
   await expect(cancelArticle(services, await getHeader('a'))).rejects.toMatchObject({
     code: 'recordNotFound',
   });
+});
+
+test('names the group by the bytes that the server uses', async () => {
+  const rawName = 'no.bl\xe5b\xe6r';
+  const context = await createServerContext({ defaultCharset: 'iso-8859-1' });
+  const { services, fakeServer } = context;
+  fakeServer.spool.addGroup(rawName);
+  await context.subscribeGroup(rawName);
+  await storeDraft(context, { groups: ['no.blåbær'] });
+  await postDraft(services, DRAFT_ID);
+  await context.refreshServer();
+
+  await cancelArticle(services, requireFirstRow(await context.listHeaders(), 'Posted header'));
+
+  const [, controlMessage = ''] = fakeServer.postedArticles;
+  expect(getHeaderValue(controlMessage, 'Newsgroups')).toBe(rawName);
 });

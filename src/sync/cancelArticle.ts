@@ -9,6 +9,7 @@ import { AppError } from '../primitives/AppError';
 import { deriveCancelLock } from './cancelLock';
 import { createMessageId } from './createMessageId';
 import { deleteOrphanedBodies } from './deleteOrphanedBodies';
+import { getRawGroupNames } from './getRawGroupNames';
 import type { Services } from './services';
 
 async function deleteHeaderCopies(sql: Sql, { serverId, messageId }: ArticleKey): Promise<void> {
@@ -36,6 +37,7 @@ export async function cancelArticle(
     posterName: header.fromName,
     posterEmail: header.fromAddress,
     groups: draft.groups,
+    rawGroupNames: await getRawGroupNames(database, serverId),
     subject: `cmsg cancel ${messageId}`,
     body: 'Cancelled by its author.',
     references: [],

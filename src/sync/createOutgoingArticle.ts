@@ -1,9 +1,9 @@
 import type { DraftContent } from '../database/drafts';
 import { getServer } from '../database/servers';
-import { listSubscriptions } from '../database/subscriptions';
 import type { OutgoingArticle } from '../mime/encodeArticle';
 import { deriveCancelLock } from './cancelLock';
 import { IMAGE_NAME } from './draftImage';
+import { getRawGroupNames } from './getRawGroupNames';
 import type { Services } from './services';
 
 /** Completes the draft with the poster, the image's bytes and a Cancel-Lock. */
@@ -13,7 +13,7 @@ export async function createOutgoingArticle(
   messageId: string,
 ): Promise<OutgoingArticle> {
   const { serverId } = draft;
-  const subscriptions = await listSubscriptions(database, serverId);
+  const rawGroupNames = await getRawGroupNames(database, serverId);
   // The transaction keeps a secret from being created for a server that has just been deleted.
   const { posterName, posterEmail, cancelLock } = await database.runTransaction(async (sql) => ({
     ...(await getServer(sql, serverId)),
@@ -28,7 +28,7 @@ export async function createOutgoingArticle(
     date: Date.now(),
     body: draft.body.trimEnd(),
     image: bytes ? { name: IMAGE_NAME, mimeType: 'image/jpeg', bytes } : undefined,
-    rawGroupNames: new Map(subscriptions.map(({ name, rawName }) => [name, rawName])),
+    rawGroupNames,
     extraHeaders: { 'Cancel-Lock': cancelLock },
   };
 }
