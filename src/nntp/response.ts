@@ -1,3 +1,4 @@
+import { decodeText } from '../mime/charset';
 import { AppError, type ErrorCode } from '../primitives/AppError';
 import type { ByteString } from '../primitives/byteString';
 
@@ -70,6 +71,7 @@ export function createResponseError(
   { code, text }: Response,
   errorCode = ERROR_CODES[code] ?? 'unexpectedResponse',
 ): AppError {
-  const detail = text.slice(0, MAX_DETAIL_LENGTH);
+  // Status lines are UTF-8 (RFC 3977, section 3.1).
+  const detail = decodeText(text, 'utf-8').slice(0, MAX_DETAIL_LENGTH);
   return new AppError(errorCode, `Server responded with ${code} ${detail}`, detail);
 }
