@@ -49,6 +49,7 @@ test('Group browser of a new server', async ({ app, fakeServer, listener, captur
 
   releaseResponse();
   await app.tapButtons('Back');
+  await app.getText(/updated/).waitFor();
   await captureState('groups-extreme-text');
 
   await app.tapButtons(/^alt\.comp\.hardware/, /^Expand thread/);
