@@ -83,8 +83,9 @@ export function collectLicenses(projectDirectory: string): LicenseNotice[] {
     const { name, license } = shippedPackage;
     const text = getLicenseText(shippedPackage, packages);
     const notice = noticesByText.get(text) ?? { packages: [], text };
-    if (!notice.packages.some((entry) => entry.name === name))
+    if (!notice.packages.some((entry) => entry.name === name)) {
       notice.packages.push({ name, license });
+    }
     noticesByText.set(text, notice);
   }
   return [...noticesByText.values()];

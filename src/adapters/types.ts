@@ -8,7 +8,7 @@ export interface Endpoint {
 }
 
 /** Called asynchronously and in order: `onConnect`, any number of `onData`, one `onClose`. */
-export interface SocketHandlers {
+interface SocketHandlers {
   onConnect(): void;
   onData(chunk: ByteString): void;
   onClose(errorMessage?: string): void;
@@ -64,7 +64,7 @@ export interface PickedImage {
   height: number;
 }
 
-export type ImagePickResult =
+type ImagePickResult =
   { status: 'picked'; image: PickedImage } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface EncodedImage {

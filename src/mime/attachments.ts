@@ -6,6 +6,7 @@ import { extractEmbeddedFiles } from './extractEmbeddedFiles';
 import type { Entity } from './parseEntity';
 import { parseParameters } from './parseParameters';
 import type { PartCounter } from './PartCounter';
+import { resolveNameAndType } from './resolveNameAndType';
 import { decodeTransferEncoding } from './transferEncoding';
 
 export interface DecodedAttachment {
@@ -16,47 +17,6 @@ export interface DecodedAttachment {
   isDamaged: boolean;
   /** The Content-ID without angle brackets, which a `cid:` URL refers to. */
   contentId?: string;
-}
-
-const GENERIC_MIME_TYPE = 'application/octet-stream';
-const DEFAULT_BASE_NAME = 'attachment';
-
-// The first extension of a type names the attachments that have no name.
-const FILE_TYPES = [
-  { mimeType: 'image/jpeg', extensions: ['jpg', 'jpeg', 'jpe', 'jfif'] },
-  { mimeType: 'image/png', extensions: ['png'] },
-  { mimeType: 'image/gif', extensions: ['gif'] },
-  { mimeType: 'image/webp', extensions: ['webp'] },
-  { mimeType: 'image/bmp', extensions: ['bmp'] },
-  { mimeType: 'image/avif', extensions: ['avif'] },
-  { mimeType: 'image/heic', extensions: ['heic'] },
-  { mimeType: 'text/plain', extensions: ['txt'] },
-  { mimeType: 'text/html', extensions: ['html', 'htm'] },
-  { mimeType: 'application/pdf', extensions: ['pdf'] },
-  { mimeType: 'application/zip', extensions: ['zip'] },
-  { mimeType: 'application/pgp-signature', extensions: ['sig'] },
-];
-
-const MIME_TYPE_ALIASES = new Map([
-  ['image/jpg', 'image/jpeg'],
-  ['image/pjpeg', 'image/jpeg'],
-  ['image/x-png', 'image/png'],
-  ['image/x-ms-bmp', 'image/bmp'],
-  ['application/binary', GENERIC_MIME_TYPE],
-  ['application/unknown', GENERIC_MIME_TYPE],
-]);
-
-/** Derives a generic MIME type from the name, and a missing name from the MIME type. */
-function describeFile(name: string, declaredMimeType: string) {
-  const mimeType = MIME_TYPE_ALIASES.get(declaredMimeType) ?? declaredMimeType;
-  if (name === '') {
-    const extension = FILE_TYPES.find((type) => type.mimeType === mimeType)?.extensions[0];
-    return { name: extension ? `${DEFAULT_BASE_NAME}.${extension}` : DEFAULT_BASE_NAME, mimeType };
-  }
-  if (mimeType !== GENERIC_MIME_TYPE) return { name, mimeType };
-  const extension = /\.(\w+)$/.exec(name)?.[1]?.toLowerCase() ?? '';
-  const fileType = FILE_TYPES.find(({ extensions }) => extensions.includes(extension));
-  return { name, mimeType: fileType?.mimeType ?? mimeType };
 }
 
 /** Base64 has no length or checksum, so only the image's end marker reveals a truncation. */
@@ -97,7 +57,7 @@ export function decodeAttachment(
 ): DecodedAttachment {
   const { bytes, isDamaged, rawName = '' } = decodeFileBytes(entity, partCounter);
   const fileName = getFileName(entity, headerCharset) || decodeHeaderText(rawName, headerCharset);
-  const { name, mimeType } = describeFile(fileName, entity.mimeType);
+  const { name, mimeType } = resolveNameAndType(fileName, entity.mimeType);
   const isEmptyImage = bytes.length === 0 && mimeType.startsWith('image/');
   const contentId = parseContentId(entity.getHeader('content-id'));
   return { name, mimeType, bytes, isDamaged: isDamaged || isEmptyImage, contentId };
@@ -106,5 +66,5 @@ export function decodeAttachment(
 export function convertToAttachment(file: EmbeddedFile, charset: string): DecodedAttachment {
   const { rawName, bytes, isDamaged } = file;
   const name = decodeHeaderText(rawName, charset).replace(/^"(.*)"$/, '$1');
-  return { ...describeFile(name, GENERIC_MIME_TYPE), bytes, isDamaged };
+  return { ...resolveNameAndType(name), bytes, isDamaged };
 }

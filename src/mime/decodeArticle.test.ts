@@ -79,8 +79,9 @@ describe('limits', () => {
 
   function decodeNestedParts(depth: number) {
     let part = createTextPart('Text');
-    for (let level = 0; level < depth; level++)
+    for (let level = 0; level < depth; level++) {
       part = createMultipart('mixed', [part], `b${level}`);
+    }
     return decodeTestArticle(part);
   }
 

@@ -1,6 +1,5 @@
 import { splitIntoSlices } from '../primitives/splitIntoSlices';
-
-const SIGNATURE_SEPARATOR = '-- ';
+import { SIGNATURE_SEPARATOR } from './conventions';
 
 interface FlowedLine {
   /** The quote marks as sent, with the space that follows them. */

@@ -78,7 +78,8 @@ export function parseParameters(header: string): Map<string, string> {
     sections.push({ index: Number(indexDigits), isEncoded: rawName.endsWith('*'), value });
     sectionsByName.set(name, sections);
   }
-  for (const [name, sections] of sectionsByName)
+  for (const [name, sections] of sectionsByName) {
     parameters.set(name, decodeExtendedValue(sections));
+  }
   return parameters;
 }

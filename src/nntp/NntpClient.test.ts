@@ -7,7 +7,7 @@ import { COMMAND_TIMEOUT_MS, CONNECT_TIMEOUT_MS } from './NntpConnection';
 jest.useFakeTimers();
 
 describe('timeouts', () => {
-  test('abandons a connection that has no greeting after 15 s', async () => {
+  test('closes a connection that has no greeting after 15 s', async () => {
     const { server, network, selectGroup } = createTestClient();
     server.setOverride('GREETING', { fault: 'stall', times: 1 });
     const selection = selectGroup();
@@ -19,7 +19,7 @@ describe('timeouts', () => {
     await expect(selection).resolves.toMatchObject({ isSelected: true });
   });
 
-  test('reports silence on a plain connection as a missing greeting', async () => {
+  test('reports a greeting timeout on a plain connection as noGreeting', async () => {
     const { server, selectGroup } = createTestClient({ useTls: false });
     server.setOverride('GREETING', { fault: 'stall' });
     const error = selectGroup().catch((reason) => reason);
@@ -39,7 +39,7 @@ describe('timeouts', () => {
     expect(await error).toMatchObject({ code: 'timeout' });
   });
 
-  test('lets a transfer outlast the command timeout while data arrives', async () => {
+  test('restarts the command timeout whenever data arrives', async () => {
     const { server, client } = createTestClient();
     server.setResponse('LIST', '215 List follows');
     const groups: unknown[] = [];

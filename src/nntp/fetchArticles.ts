@@ -35,3 +35,9 @@ export function fetchArticles(
   }));
   return client.runPipeline(requests, signal);
 }
+
+export function fetchArticle(client: NntpClient, messageId: string): Promise<ArticleResult> {
+  return new Promise((resolve, reject) => {
+    fetchArticles(client, [messageId], resolve).catch(reject);
+  });
+}

@@ -1,3 +1,4 @@
+import { parseReferences } from '../mime/parseReferences';
 import type { ByteString } from '../primitives/byteString';
 import type { NntpClient } from './NntpClient';
 import { createResponseError, ResponseCode } from './response';
@@ -13,7 +14,7 @@ export async function fetchMessageId(
     if (groupResponse.code !== ResponseCode.groupSelected) return groupResponse;
     return session.sendCommand(`STAT ${articleNumber}`);
   });
-  const messageId = /<[!-;=?-~]+>/.exec(response.text)?.[0];
+  const [messageId] = parseReferences(response.text);
   if (response.code !== ResponseCode.articleExists || !messageId) {
     throw createResponseError(response);
   }

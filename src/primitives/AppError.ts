@@ -48,8 +48,9 @@ export interface Failure {
 /** Errors from SQLite and from the file system reach JavaScript only as text. */
 function classifyNativeError(message: string): ErrorCode {
   if (/disk is full|no space left|enough space|out of space/i.test(message)) return 'storageFull';
-  if (/image is malformed|malformed database|not a database/i.test(message))
+  if (/image is malformed|malformed database|not a database/i.test(message)) {
     return 'databaseCorrupt';
+  }
   return 'unknown';
 }
 

@@ -1,7 +1,7 @@
 import { clearMessageId, markDraftSent, upsertDraft, type DraftContent } from '../database/drafts';
 import { decodeArticle, type DecodedArticle } from '../mime/decodeArticle';
 import { encodeArticle, type OutgoingArticle } from '../mime/encodeArticle';
-import { fetchArticles, type ArticleResult } from '../nntp/fetchArticles';
+import { fetchArticle } from '../nntp/fetchArticles';
 import type { NntpClient } from '../nntp/NntpClient';
 import { AppError } from '../primitives/AppError';
 import { convertToByteString } from '../primitives/byteString';
@@ -12,10 +12,8 @@ const DECODE_OPTIONS = { defaultCharset: 'utf-8' };
 
 /** Returns null when the server does not serve the article, as while it awaits a moderator. */
 async function fetchPostedArticle(client: NntpClient, messageId: string) {
-  const results: ArticleResult[] = [];
-  await fetchArticles(client, [messageId], (result) => results.push(result));
-  const [result] = results;
-  return result?.isFetched ? decodeArticle(result.rawBytes, DECODE_OPTIONS) : null;
+  const result = await fetchArticle(client, messageId);
+  return result.isFetched ? decodeArticle(result.rawBytes, DECODE_OPTIONS) : null;
 }
 
 function serializeEditableFields(article: DecodedArticle): string {

@@ -35,8 +35,9 @@ test('leaves no row in any table', async () => {
     "SELECT name AS value FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
   );
   expect(tableNames).toContain('headers');
-  for (const tableName of tableNames)
+  for (const tableName of tableNames) {
     expect(await database.runQuery(`SELECT * FROM ${tableName}`)).toEqual([]);
+  }
 });
 
 test('leaves no file', async () => {

@@ -1,5 +1,6 @@
 import type { Adapters, EncodedImage, ImageLibrary, PickedImage } from '../adapters/types';
 import type { DraftContent, DraftImage } from '../database/drafts';
+import { MEGABYTE } from '../primitives/limits';
 import { createRandomId } from './createRandomId';
 import { getServerDirectory } from './filePaths';
 
@@ -7,7 +8,7 @@ import { getServerDirectory } from './filePaths';
 export const IMAGE_NAME = 'picture.jpg';
 
 const MAX_IMAGE_DIMENSION = 1600;
-const MAX_IMAGE_BYTES = 2 * 1024 * 1024;
+const MAX_IMAGE_BYTES = 2 * MEGABYTE;
 // In base64 this leaves room for the text within INN's default limit of 1,000,000 bytes.
 const TARGET_IMAGE_BYTES = 700_000;
 const BEST_QUALITY = 0.85;

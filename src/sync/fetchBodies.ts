@@ -2,13 +2,14 @@ import { insertBody, listStoredMessageIds, setBodyState } from '../database/bodi
 import type { Sql } from '../database/Database';
 import { fetchArticles, type ArticleResult } from '../nntp/fetchArticles';
 import type { AppError } from '../primitives/AppError';
+import { MEGABYTE } from '../primitives/limits';
 import type { ConnectionRole } from './ConnectionPool';
 import type { Services } from './services';
 import { writeInBatches } from './writeInBatches';
 
 const MAX_BATCH_SIZE = 50;
 // Bounds the memory in use when the network is faster than the database.
-const MAX_UNWRITTEN_BYTES = 8 * 1024 * 1024;
+const MAX_UNWRITTEN_BYTES = 8 * MEGABYTE;
 
 export interface FetchBodiesOptions {
   role: ConnectionRole;
@@ -54,8 +55,9 @@ export async function fetchBodies(
       await database.runTransaction(async (sql) => {
         for (const result of results) await storeResult(sql, serverId, result);
       });
-      for (const result of results)
+      for (const result of results) {
         if (!result.isFetched) errors.set(result.messageId, result.error);
+      }
       await onBatchStored?.(results.map((result) => result.messageId));
     },
   });

@@ -9,7 +9,7 @@ import { decodeArticle } from '../mime/decodeArticle';
 import { parseDate } from '../mime/parseDate';
 import { parseEntity } from '../mime/parseEntity';
 import { parseReferences } from '../mime/parseReferences';
-import { fetchArticles, type ArticleResult } from '../nntp/fetchArticles';
+import { fetchArticle } from '../nntp/fetchArticles';
 import { truncateField, truncateReferences } from '../nntp/limitOverview';
 import { AppError } from '../primitives/AppError';
 import { convertToByteString } from '../primitives/byteString';
@@ -26,9 +26,7 @@ export async function fetchUnlistedArticle(
   { serverId, messageId }: ArticleKey,
 ): Promise<UnlistedArticle> {
   const client = connections.getClient(serverId, 'interactive');
-  const result = await new Promise<ArticleResult>((resolve, reject) => {
-    fetchArticles(client, [messageId], resolve).catch(reject);
-  });
+  const result = await fetchArticle(client, messageId);
   if (!result.isFetched) throw result.error;
   const { defaultCharset } = await getServer(database, serverId);
   const { newsgroups } = decodeArticle(result.rawBytes, { defaultCharset });

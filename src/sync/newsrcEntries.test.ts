@@ -1,3 +1,4 @@
+import { addSubjectRule } from '../../test/support/inboxFixtures';
 import { exportNewsrcText, importNewsrcText } from '../../test/support/newsrcTransfer';
 import {
   createGroupContext,
@@ -6,7 +7,6 @@ import {
   type ServerContext,
 } from '../../test/support/testContext';
 import { setReadState } from '../database/headerFlags';
-import { saveKillFileRule } from '../database/killFileRules';
 import { getServer } from '../database/servers';
 
 const CROSSPOST = { id: 'a', group: 'example.test,example.other' };
@@ -101,12 +101,7 @@ describe('export', () => {
   test('counts a filtered article as read', async () => {
     const context = await createGroupContext(createRootArticles(3));
 
-    await saveKillFileRule(context.database, {
-      subscriptionId: null,
-      kind: 'subject',
-      pattern: 'a2',
-      label: 'a2',
-    });
+    await addSubjectRule(context.database, 'a2');
 
     expect(await exportNewsrcText(context)).toBe('example.test: 2\n');
   });

@@ -31,7 +31,7 @@ describe('more new articles than maxFetch', () => {
   });
 });
 
-describe('a high mark that falls', () => {
+describe('a decreased highWater', () => {
   async function renumberGroup() {
     const context = await createGroupContext(createRootArticles(60), { maxFetch: 50 });
     await setReadState(context.database, { kind: 'group', id: context.subscriptionId }, true);
@@ -63,7 +63,7 @@ describe('a high mark that falls', () => {
     expect(await getHeader('a60')).toMatchObject({ articleNumber: 1, isRead: true });
   });
 
-  test('after renumbering neither loses nor doubles an article', async () => {
+  test('after renumbering neither loses nor duplicates an article', async () => {
     const { listHeaders } = await renumberGroup();
 
     expect(await listHeaders()).toHaveLength(51);

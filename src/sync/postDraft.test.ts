@@ -73,7 +73,7 @@ describe.each([
     expect(context.fakeServer.spool.articles.size).toBe(1);
   });
 
-  test('a resend by hand leaves exactly one copy', async () => {
+  test('a manual resend leaves exactly one copy', async () => {
     context.fakeServer.setOverride(command, { ...override, fault: 'drop' });
     context.fakeServer.setOverride('GREETING', { fault: 'drop', skipCount: 1 });
     await expect(sendDraft()).rejects.toMatchObject({ code: 'connectionLost' });
@@ -157,7 +157,7 @@ test('a draft is sent when, of two transmitted versions, the edited one arrived'
   expect(context.fakeServer.postedArticles).toEqual([expect.stringContaining('Edited')]);
 });
 
-test('a 441 response stores the reason and releases the Message-ID', async () => {
+test('a 441 response stores the reason and clears the Message-ID', async () => {
   context.fakeServer.setResponse('TRANSFER', '441 Article is too old');
 
   await expect(sendDraft()).rejects.toThrow();
@@ -195,7 +195,7 @@ describe('a 440 response after a 200 greeting', () => {
     expect(await readDraft()).toMatchObject({ state: 'failed', body: 'Draft body' });
   });
 
-  test('withdraws the posting right until the next greeting', async () => {
+  test('clears isPostingAllowed until the next greeting', async () => {
     expect(await readServer()).toMatchObject({ isPostingAllowed: false });
 
     await context.refreshServer();

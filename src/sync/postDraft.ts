@@ -11,6 +11,7 @@ import {
   type DraftContent,
 } from '../database/drafts';
 import { setPostingAllowed } from '../database/servers';
+import { POSTER_KEYWORD } from '../mime/conventions';
 import { encodeArticle, encodeGroupName, type OutgoingArticle } from '../mime/encodeArticle';
 import type { NntpSession } from '../nntp/NntpSession';
 import {
@@ -33,7 +34,7 @@ function hashContent({ groups, followupTo, replyTo, subject, body, image }: Draf
 
 /** INN accepts a crosspost as long as one of its groups exists, so a typo would go unnoticed. */
 async function assertGroupsExist(session: NntpSession, article: OutgoingArticle): Promise<void> {
-  const followupGroups = article.followupTo?.filter((name) => name !== 'poster') ?? [];
+  const followupGroups = article.followupTo?.filter((name) => name !== POSTER_KEYWORD) ?? [];
   const names = [...new Set([...article.groups, ...followupGroups])];
   const getRawName = (name: string) => encodeGroupName(name, article);
   const unknownRawNames = await listUnknownGroups(session, names.map(getRawName));

@@ -37,8 +37,11 @@ export class FakeNetwork implements NetworkMonitor {
   openSocket: OpenSocket = (endpoint, handlers) => {
     let isClosed = false;
     let hasReceivedData = false;
-    const deliverEvent = (emitEvent: () => void) =>
-      void Promise.resolve().then(() => isClosed || emitEvent());
+    const deliverEvent = (emitEvent: () => void) => {
+      void Promise.resolve().then(() => {
+        if (!isClosed) emitEvent();
+      });
+    };
 
     const receiveData = (data: ByteString) => {
       const chunk = data.slice(0, (this.outage?.byteOffset ?? Infinity) - this.receivedByteCount);

@@ -16,7 +16,7 @@ export interface Override {
   generateChunks?(): Iterable<ByteString>;
   /** The response, and every later one on the connection, waits for this promise. */
   delayUntil?: Promise<unknown>;
-  /** Executes the command, sends `afterByteCount` bytes, then closes or falls silent. */
+  /** Executes the command, sends `afterByteCount` bytes, then closes or stops responding. */
   fault?: 'drop' | 'stall';
   afterByteCount?: number;
   /** How many matching commands are answered normally first. Default: 0. */
@@ -82,7 +82,7 @@ export class FakeNntpServer implements FakeServerState {
       }
     };
 
-    const respond = async (command: ByteString, executeCommand: () => ByteString) => {
+    const sendResponse = async (command: ByteString, executeCommand: () => ByteString) => {
       if (hasFaulted) return;
       this.commands.push(command);
       const override = this.takeOverride(command);
@@ -97,15 +97,15 @@ export class FakeNntpServer implements FakeServerState {
     };
 
     const handleLine = async (line: ByteString) => {
-      if (!articleLines) return respond(line, () => session.executeCommand(line));
+      if (!articleLines) return sendResponse(line, () => session.executeCommand(line));
       if (line !== '.') return void articleLines.push(line.replace(/^\./, ''));
       const rawText = `${articleLines.join('\r\n')}\r\n`;
       articleLines = null;
-      return respond('TRANSFER', () => session.receiveArticle(rawText));
+      return sendResponse('TRANSFER', () => session.receiveArticle(rawText));
     };
 
     this.openConnections.add(transport);
-    let lastResponse = respond('GREETING', () => session.getGreeting());
+    let lastResponse = sendResponse('GREETING', () => session.getGreeting());
     return {
       onData(data: ByteString) {
         const lines = (partialLine + data).split('\r\n');

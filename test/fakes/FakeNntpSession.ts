@@ -12,7 +12,7 @@ export interface FakeServerState {
   readonly postedArticles: ByteString[];
 }
 
-function formatBlock(statusLine: string, lines: ByteString[]): ByteString {
+export function formatBlock(statusLine: string, lines: ByteString[]): ByteString {
   return [statusLine, ...lines.map((line) => line.replace(/^\./, '..')), '.'].join('\r\n');
 }
 
@@ -69,7 +69,7 @@ export class FakeNntpSession {
     return '240 Article received';
   }
 
-  /** Like INN, silently ignores a cancel whose key does not open the article's Cancel-Lock. */
+  /** Like INN, silently ignores a cancel whose key does not match the article's Cancel-Lock. */
   private cancelArticle(messageId: string, cancelKey: string): void {
     const { spool } = this.server;
     const lock = getHeaderValue(spool.articles.get(messageId)?.rawText ?? '', 'Cancel-Lock');

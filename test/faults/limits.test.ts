@@ -48,14 +48,16 @@ describe('overview', () => {
     expect(await listHeaders()).toMatchObject([{ groupName: DEFAULT_GROUP }]);
   });
 
-  test('a long subject and sender are truncated', async () => {
-    const { getHeader } = await createGroupContext([
-      { id: 'a', subject: LONG_TEXT },
-      { id: 'b', from: LONG_TEXT },
-    ]);
+  test('a long subject is truncated', async () => {
+    const { getHeader } = await createGroupContext([{ id: 'a', subject: LONG_TEXT }]);
 
     expect((await getHeader('a')).subject.length).toBe(MAX_FIELD_BYTES);
-    expect((await getHeader('b')).fromName.length).toBe(MAX_FIELD_BYTES);
+  });
+
+  test('a long sender is truncated', async () => {
+    const { getHeader } = await createGroupContext([{ id: 'a', from: LONG_TEXT }]);
+
+    expect((await getHeader('a')).fromName.length).toBe(MAX_FIELD_BYTES);
   });
 
   test('long References keep the root and the parent', async () => {

@@ -8,6 +8,7 @@ import { convertToFailure } from '../../src/primitives/AppError';
 import { convertToByteString, type ByteString } from '../../src/primitives/byteString';
 import { fetchGroupList } from '../../src/sync/fetchGroupList';
 import { unsubscribeGroup } from '../../src/sync/unsubscribeGroup';
+import { formatBlock } from '../fakes/FakeNntpSession';
 import { DEFAULT_GROUP } from '../fakes/formatArticle';
 import { createServerContext } from '../support/testContext';
 
@@ -24,10 +25,6 @@ function createTexts(...fragments: ByteString[]): fc.Arbitrary<ByteString> {
 
 function removeLineFeeds(text: ByteString): ByteString {
   return text.replaceAll('\n', '');
-}
-
-function formatBlock(code: number, lines: ByteString[]): ByteString {
-  return [`${code} Follows`, ...lines.map((line) => line.replace(/^\./, '..')), '.'].join('\r\n');
 }
 
 describe('framing', () => {
@@ -56,7 +53,7 @@ describe('framing', () => {
     const blockLists = fc.array(fc.array(streams.map(removeLineFeeds)));
     fc.assert(
       fc.property(blockLists, chunkSizeLists, (blocks, chunkSizes) => {
-        const stream = blocks.map((lines) => `${formatBlock(220, lines)}\r\n`).join('');
+        const stream = blocks.map((lines) => `${formatBlock('220 Follows', lines)}\r\n`).join('');
 
         expect(parseStream(stream, chunkSizes)).toEqual(blocks);
       }),
@@ -100,7 +97,7 @@ test('arbitrary overview lines do not keep a valid one from being stored', async
   await fc.assert(
     fc.asyncProperty(fc.array(overviewLines), async (lines) => {
       const subscriptionId = await subscribeGroup(DEFAULT_GROUP);
-      fakeServer.setResponse('OVER', formatBlock(224, [...lines, validLine]));
+      fakeServer.setResponse('OVER', formatBlock('224 Follows', [...lines, validLine]));
 
       await refreshServer();
 
@@ -117,7 +114,10 @@ test('arbitrary LIST lines do not keep a valid one from being stored', async () 
 
   await fc.assert(
     fc.asyncProperty(fc.array(listLines.map(removeLineFeeds)), fc.nat(), async (lines, high) => {
-      fakeServer.setResponse('LIST', formatBlock(215, [...lines, `valid.group ${high} 1 y`]));
+      fakeServer.setResponse(
+        'LIST',
+        formatBlock('215 Follows', [...lines, `valid.group ${high} 1 y`]),
+      );
 
       await fetchGroupList(services, server.id);
 

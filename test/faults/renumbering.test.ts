@@ -20,11 +20,11 @@ test('a group that became empty keeps its headers', async () => {
 });
 
 test.each([
-  ['the same high mark', 1, 5],
-  ['a higher high mark', 1, 8],
-  ['a low mark above the old high mark', 100, 5],
+  ['the same highWater', 1, 5],
+  ['a higher highWater', 1, 8],
+  ['a lowWater above the old highWater', 100, 5],
 ])(
-  'a group renumbered with %s loses and doubles no article',
+  'a group renumbered with %s loses and duplicates no article',
   async (_name, nextNumber, articleCount) => {
     const { addArticles, refreshServer, listHeaders } = await restartNumbering(nextNumber);
     addArticles(createRootArticles(articleCount));

@@ -4,6 +4,7 @@ import { selectGroups } from '../../src/nntp/selectGroups';
 import { FakeNetwork } from '../fakes/FakeNetwork';
 import { FakeNntpServer } from '../fakes/FakeNntpServer';
 import { DEFAULT_GROUP, formatArticle } from '../fakes/formatArticle';
+import { TEST_SERVER_SETTINGS } from './testServerSettings';
 
 const openClients: NntpClient[] = [];
 
@@ -14,7 +15,7 @@ afterEach(() => {
 /** A client, and a fake server that holds the article `a` in DEFAULT_GROUP. */
 export function createTestClient(options: { credentials?: Credentials; useTls?: boolean } = {}) {
   const { credentials = null, useTls = true } = options;
-  const endpoint = { host: 'news.example.org', port: 563, useTls };
+  const endpoint = { host: TEST_SERVER_SETTINGS.host, port: TEST_SERVER_SETTINGS.port, useTls };
   const network = new FakeNetwork();
   const server = new FakeNntpServer();
   server.credentials = credentials;
