@@ -6,9 +6,9 @@ import { radii } from './tokens';
 import { Touchable } from './Touchable';
 
 const VARIANT_COLORS = {
-  primary: { background: 'accent', foreground: 'onAccent' },
-  secondary: { background: 'raised', foreground: 'text' },
-  danger: { background: 'danger', foreground: 'onDanger' },
+  primary: { background: 'accent', border: 'accent', foreground: 'onAccent' },
+  secondary: { background: 'raised', border: 'border', foreground: 'text' },
+  danger: { background: 'danger', border: 'danger', foreground: 'onDanger' },
 } as const;
 
 export type ButtonVariant = keyof typeof VARIANT_COLORS;
@@ -28,7 +28,7 @@ export interface ButtonProps {
 export function Button(props: ButtonProps) {
   const { label, icon, variant = 'primary', size = 'regular', isDisabled, isBusy, onPress } = props;
   const { colors } = useTheme();
-  const { background, foreground } = VARIANT_COLORS[variant];
+  const { background, border, foreground } = VARIANT_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
@@ -36,7 +36,11 @@ export function Button(props: ButtonProps) {
       disabled={isDisabled}
       hitSlop={2}
       onPress={isBusy ? undefined : () => onPress()}
-      style={[styles.button, styles[size], { backgroundColor: colors[background] }]}
+      style={[
+        styles.button,
+        styles[size],
+        { backgroundColor: colors[background], borderColor: colors[border] },
+      ]}
     >
       {isBusy && (
         <ActivityIndicator aria-hidden color={colors[foreground]} style={styles.spinner} />
@@ -64,6 +68,7 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: '100%',
     paddingVertical: 6,
+    borderWidth: 1,
     borderRadius: radii.pill,
   },
   regular: { minHeight: 40, paddingHorizontal: 16 },
