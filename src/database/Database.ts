@@ -18,6 +18,8 @@ type Transaction<Result> = (sql: Sql) => Promise<Result>;
 /** One connection behind one queue, so that no query runs inside another caller's transaction. */
 export class Database implements Sql {
   private readonly queue = new TaskQueue();
+  /** Two callers that polled for an idle queue at once would keep it busy forever. */
+  private readonly idleWaiterQueue = new TaskQueue();
   private readonly unqueuedSql: Sql;
   private readonly uncommittedTasks = new Set<Transaction<void>>();
 
@@ -43,6 +45,15 @@ export class Database implements Sql {
   /** `task` must use its `sql` argument: a query on the database would wait for `task` forever. */
   runTransaction<Result>(task: Transaction<Result>): Promise<Result> {
     return this.enqueueTask(() => this.executeTransaction(task));
+  }
+
+  /** For one batch of a long write. Otherwise each query of a screen would wait for one batch. */
+  runTransactionWhenIdle<Result>(task: Transaction<Result>): Promise<Result> {
+    return this.idleWaiterQueue.enqueueTask(async () => {
+      // While this query runs, a caller whose own query has just ended can enqueue its next one.
+      while (!this.queue.isIdle()) await this.runQuery('SELECT 1');
+      return this.runTransaction(task);
+    });
   }
 
   /**

@@ -37,7 +37,7 @@ export async function fetchHeaders(
       groupName: rawName,
       range,
       async onOverviews(overviews) {
-        await database.runTransaction((sql) => storeOverviews(sql, id, range, overviews));
+        await database.runTransactionWhenIdle((sql) => storeOverviews(sql, id, range, overviews));
         onBatchStored?.();
       },
       async onError(error) {
