@@ -63,7 +63,13 @@ const { useGetArticleContentQuery } = baseApi.injectEndpoints({
 });
 
 /** `content` is undefined while it is being read, and null when no body is stored. */
-export function useArticleContent({ serverId, subscriptionId, messageId }: ArticleLocator) {
-  const { currentData, error } = useGetArticleContentQuery({ serverId, subscriptionId, messageId });
+export function useArticleContent(
+  { serverId, subscriptionId, messageId }: ArticleLocator,
+  options?: { skip: boolean },
+) {
+  const { currentData, error } = useGetArticleContentQuery(
+    { serverId, subscriptionId, messageId },
+    options,
+  );
   return { content: currentData, error };
 }

@@ -45,7 +45,9 @@ function PostContent({
   onSeen,
   onRetry,
 }: PostProps) {
-  const { content: storedContent, error: readError } = useArticleContent(header);
+  const { content: storedContent, error: readError } = useArticleContent(header, {
+    skip: header.bodyState !== 'loaded',
+  });
   // Layout state makes the list move the following rows in the frame in which this one grows.
   const [content, setContent] = useLayoutState(storedContent);
   useEffect(() => {
