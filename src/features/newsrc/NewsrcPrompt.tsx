@@ -33,6 +33,11 @@ function describeRejection(file: RejectedNewsrc, charset: string) {
         title: 'File too large',
         message: `${file.fileName} is over the ${formatByteCount(MAX_NEWSRC_BYTES)} that a .newsrc can have.`,
       };
+    case 'tooManyEntries':
+      return {
+        title: 'File too large',
+        message: `${file.fileName} has too many groups or read ranges. Remove the groups that you do not read.`,
+      };
     case 'empty':
       return { title: 'No groups to import', message: `${file.fileName} subscribes to no group.` };
     case 'invalid':

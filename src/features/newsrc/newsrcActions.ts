@@ -1,4 +1,5 @@
 import type { Server } from '../../database/servers';
+import { hasErrorCode } from '../../primitives/AppError';
 import { convertToBytes, convertToByteString, type ByteString } from '../../primitives/byteString';
 import { MAX_NEWSRC_BYTES } from '../../primitives/limits';
 import { invalidateTags } from '../../store/baseApi';
@@ -14,7 +15,7 @@ import { formatNewsrc } from './formatNewsrc';
 import { NewsrcSyntaxError, parseNewsrc } from './parseNewsrc';
 
 export type RejectedNewsrc =
-  | { status: 'tooLarge' | 'empty'; fileName: string }
+  | { status: 'tooLarge' | 'tooManyEntries' | 'empty'; fileName: string }
   | { status: 'invalid'; fileName: string; lineNumber: number; line: ByteString };
 
 export type PickedNewsrc =
@@ -34,6 +35,7 @@ export function pickNewsrc(serverId: string): AppThunk<PickedNewsrc | null> {
       if (entries.length === 0) return { status: 'empty', fileName };
       return { status: 'valid', fileName, entries };
     } catch (error) {
+      if (hasErrorCode(error, 'limitExceeded')) return { status: 'tooManyEntries', fileName };
       if (!(error instanceof NewsrcSyntaxError)) throw error;
       return { status: 'invalid', fileName, lineNumber: error.lineNumber, line: error.line };
     }
