@@ -1,4 +1,4 @@
-import { createContext, use, useCallback, useState, type ReactNode } from 'react';
+import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { Button, type ButtonVariant } from './Button';
@@ -67,9 +67,13 @@ const DialogContext = createContext<ShowDialog | null>(null);
 
 export function DialogProvider({ children }: { children: ReactNode }) {
   const [dialogProps, setDialogProps] = useState<DialogProps | null>(null);
+  const cancelPreviousRef = useRef<() => void>(null);
   const showDialog = useCallback<ShowDialog>((options) => {
     Keyboard.dismiss();
+    // The new dialog replaces an open one, whose caller would otherwise wait forever.
+    cancelPreviousRef.current?.();
     return new Promise((resolve) => {
+      cancelPreviousRef.current = () => resolve(null);
       setDialogProps({
         ...options,
         onClose(choiceIndex = -1) {
