@@ -49,8 +49,8 @@ export function updateArticleNumbers(
 ) {
   return runWithRows(
     sql,
-    (values) => `
-      WITH input (subscription_id, message_id, article_number) AS (${values})
+    (rowQuery) => `
+      WITH input (subscription_id, message_id, article_number) AS (${rowQuery})
       UPDATE headers SET article_number = input.article_number FROM input
       WHERE headers.message_id = input.message_id
         AND headers.subscription_id = input.subscription_id AND input.article_number IS NOT NULL`,

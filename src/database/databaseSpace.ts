@@ -1,5 +1,5 @@
 import type { Database, Sql } from './Database';
-import { queryValues, requireFirstRow } from './statements';
+import { queryNumber, requireFirstRow } from './statements';
 
 const VACUUM_BATCH_PAGE_COUNT = 2000;
 
@@ -23,7 +23,7 @@ export async function getDatabaseUsage(sql: Sql): Promise<DatabaseUsage> {
 
 /** Returns the pages of deleted rows to the file system. Other queries run between its batches. */
 export async function releaseFreePages(database: Database): Promise<void> {
-  const [freePageCount = 0] = await queryValues<number>(
+  const freePageCount = await queryNumber(
     database,
     'SELECT freelist_count AS value FROM pragma_freelist_count',
   );

@@ -4,7 +4,7 @@ import type { ByteString } from '../primitives/byteString';
 import { normalizeSearchText } from '../primitives/normalizeSearchText';
 import type { Sql } from './Database';
 import { getServer, type Server } from './servers';
-import { queryValues, runWithRows } from './statements';
+import { queryNumber, runWithRows } from './statements';
 
 export const GROUP_PAGE_SIZE = 60;
 
@@ -51,22 +51,21 @@ export async function listGroupInfos(
   }));
 }
 
-export async function countGroupInfos(sql: Sql, filter: GroupFilter): Promise<number> {
-  const [groupCount = 0] = await queryValues<number>(
+export function countGroupInfos(sql: Sql, filter: GroupFilter): Promise<number> {
+  return queryNumber(
     sql,
     `SELECT count(*) AS value FROM group_infos WHERE ${FILTER_CONDITION}`,
     getFilterParameters(filter),
   );
-  return groupCount;
 }
 
 export async function getNextListVersion(sql: Sql, serverId: string): Promise<number> {
-  const [listVersion] = await queryValues<number | null>(
+  const listVersion = await queryNumber(
     sql,
     'SELECT max(list_version) AS value FROM group_infos WHERE server_id = ?',
     [serverId],
   );
-  return (listVersion ?? 0) + 1;
+  return listVersion + 1;
 }
 
 export function upsertGroupInfos(
@@ -82,17 +81,15 @@ export function upsertGroupInfos(
       ${rowQuery}
       ON CONFLICT DO UPDATE SET low = excluded.low, high = excluded.high,
         status = excluded.status, list_version = excluded.list_version`,
-    groups.map(({ rawName, low, high, status }) => {
-      return [
-        server.id,
-        rawName,
-        low,
-        high,
-        status,
-        createSearchText(rawName, server),
-        listVersion,
-      ];
-    }),
+    groups.map(({ rawName, low, high, status }) => [
+      server.id,
+      rawName,
+      low,
+      high,
+      status,
+      createSearchText(rawName, server),
+      listVersion,
+    ]),
   );
 }
 

@@ -1,6 +1,6 @@
 import type { Sql } from './Database';
 import type { SqlCondition } from './paging';
-import { JSON_LIST, queryValues } from './statements';
+import { JSON_LIST, queryNumber } from './statements';
 import { rewriteThreads } from './threads';
 
 /** One header, one thread (by root id) or one group (by subscription id). */
@@ -71,13 +71,12 @@ export function setFavourite(sql: Sql, headerId: number, isFavourite: boolean): 
   return setFlag(sql, 'is_favourite', isFavourite, { condition: 'id = ?', parameters: [headerId] });
 }
 
-export async function countFavourites(sql: Sql, subscriptionId: number): Promise<number> {
-  const [favouriteCount = 0] = await queryValues<number>(
+export function countFavourites(sql: Sql, subscriptionId: number): Promise<number> {
+  return queryNumber(
     sql,
     'SELECT count(*) AS value FROM headers WHERE subscription_id = ? AND is_favourite',
     [subscriptionId],
   );
-  return favouriteCount;
 }
 
 /** A thread is watched while any of its headers is, so watching survives a change of root. */

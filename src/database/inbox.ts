@@ -1,6 +1,6 @@
 import type { Sql, StoredRow } from './Database';
 import { queryHeaders } from './headers';
-import { queryValues } from './statements';
+import { queryNumber } from './statements';
 
 /** The flat lists that span every server. */
 export type InboxListKind = 'replies' | 'favourites' | 'sent';
@@ -55,14 +55,13 @@ export function getInboxCondition(kind: InboxListKind): string {
   return `headers.id IN (SELECT min(id) FROM ${LIST_SOURCES[kind]} GROUP BY message_id)`;
 }
 
-export async function countUnreadReplies(sql: Sql): Promise<number> {
+export function countUnreadReplies(sql: Sql): Promise<number> {
   // With min(), SQLite takes is_read from the same row: the copy that the list shows.
-  const [replyCount = 0] = await queryValues<number>(
+  return queryNumber(
     sql,
     `SELECT count(*) FILTER (WHERE NOT is_read) AS value
      FROM (SELECT min(id), is_read FROM ${REPLY_ROWS} GROUP BY message_id)`,
   );
-  return replyCount;
 }
 
 /** Returns the list's newest articles on `serverId` whose bodies are worth fetching for an excerpt. */

@@ -23,7 +23,7 @@ export function listMissingRanges(sql: Sql, subscriptionId: number): Promise<Mis
 export function insertMissingRanges(sql: Sql, subscriptionId: number, ranges: MissingRange[]) {
   return runWithRows(
     sql,
-    (values) => `INSERT INTO missing_ranges (subscription_id, low, high, kind) ${values}`,
+    (rowQuery) => `INSERT INTO missing_ranges (subscription_id, low, high, kind) ${rowQuery}`,
     ranges
       .filter(({ low, high }) => low <= high)
       .map(({ low, high, kind }) => [subscriptionId, low, high, kind]),

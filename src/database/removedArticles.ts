@@ -1,17 +1,14 @@
 import type { Sql } from './Database';
-import { JSON_LIST, queryValues } from './statements';
+import { JSON_LIST, queryNumber, queryValues } from './statements';
 import { deleteHeaders } from './storeHeaders';
 
 // The header that carries is_watched stays, because deleting it would unwatch its thread.
 const IS_REMOVABLE = 'date < ? AND is_read AND NOT (is_favourite OR is_own OR is_watched)';
 
-export async function countRemovableHeaders(sql: Sql, cutoffDate: number): Promise<number> {
-  const [headerCount = 0] = await queryValues<number>(
-    sql,
-    `SELECT count(*) AS value FROM headers WHERE ${IS_REMOVABLE}`,
-    [cutoffDate],
-  );
-  return headerCount;
+export function countRemovableHeaders(sql: Sql, cutoffDate: number): Promise<number> {
+  return queryNumber(sql, `SELECT count(*) AS value FROM headers WHERE ${IS_REMOVABLE}`, [
+    cutoffDate,
+  ]);
 }
 
 /**

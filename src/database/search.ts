@@ -70,7 +70,7 @@ export function listBodyLocators(sql: Sql, bodyIds: number[]) {
 export function insertBodyTexts(sql: Sql, rows: [bodyId: number, searchText: string][]) {
   return runWithRows(
     sql,
-    (values) => `INSERT OR REPLACE INTO body_texts (body_id, search_text) ${values}`,
+    (rowQuery) => `INSERT OR REPLACE INTO body_texts (body_id, search_text) ${rowQuery}`,
     rows,
   );
 }

@@ -36,6 +36,16 @@ export async function queryValues<Value>(
   return rows.map((row) => row.value);
 }
 
+/** Like queryValues, for one number. Returns 0 when there is no row or its value is NULL. */
+export async function queryNumber(
+  sql: Sql,
+  statement: string,
+  parameters?: SqlParameter[],
+): Promise<number> {
+  const [value] = await queryValues<number | null>(sql, statement, parameters);
+  return value ?? 0;
+}
+
 /** Returns the first row, or throws `recordNotFound` naming `description`. */
 export function requireFirstRow<Row>([row]: Row[], description: string): Row {
   if (row === undefined) throw new AppError('recordNotFound', `${description} does not exist`);

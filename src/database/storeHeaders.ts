@@ -6,7 +6,7 @@ import { getTextValues, TEXT_COLUMNS, type HeaderText } from './headerText';
 import { updateFilteredFlags } from './killFileMatching';
 import { hasKillFileRules } from './killFileRules';
 import { resolveThreadLinks } from './resolveThreadLinks';
-import { JSON_LIST, queryValues, runWithRows } from './statements';
+import { JSON_LIST, queryNumber, queryValues, runWithRows } from './statements';
 import {
   includeSubjectMatches,
   listSubtreeMembers,
@@ -31,7 +31,7 @@ export interface NewHeader extends ThreadableHeader, HeaderText {
 }
 
 async function getNextHeaderId(sql: Sql): Promise<number> {
-  const [lastId = 0] = await queryValues<number>(
+  const lastId = await queryNumber(
     sql,
     "SELECT seq AS value FROM sqlite_sequence WHERE name = 'headers'",
   );

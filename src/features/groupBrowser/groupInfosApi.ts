@@ -9,7 +9,7 @@ import type { ByteString } from '../../primitives/byteString';
 import { baseApi, createScanQuery } from '../../store/baseApi';
 import { createPagesHook, createResultHook } from '../../store/resultHooks';
 
-export const groupInfosApi = baseApi.injectEndpoints({
+const groupInfosApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listGroupInfos: build.infiniteQuery<GroupInfo[], GroupFilter, ByteString>({
       infiniteQueryOptions: {

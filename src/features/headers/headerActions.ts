@@ -13,7 +13,7 @@ import { prefetchBodies } from './bodyActions';
 import { patchCachedRows } from './patchCachedRows';
 
 /** Runs `changeRows` in a transaction and shows the result. It returns the changed header ids. */
-export function updateHeaders(changeRows: (sql: Sql) => Promise<number[]>): AppThunk<number[]> {
+function updateHeaders(changeRows: (sql: Sql) => Promise<number[]>): AppThunk<number[]> {
   return async (dispatch, _getState, { database }) => {
     const headerIds = await database.runTransaction(changeRows);
     await dispatch(patchCachedRows(headerIds));

@@ -22,7 +22,7 @@ interface ThreadListControlsProps {
   onChange(changes: Partial<ListView>): void;
 }
 
-/** Refresh is here because a third button in the screen header would crowd out the group's name. */
+/** Refresh is here because a third button in the screen header would truncate the group's name. */
 export function ThreadListControls({ view, refresh, onChange }: ThreadListControlsProps) {
   return (
     <>

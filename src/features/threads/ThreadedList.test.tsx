@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { flushUpdates, pressButton, renderThreadList } from '../../../test/support/renderApp';
+import { runAccessibilityAction } from '../../../test/support/runAccessibilityAction';
 import { createGroupContext } from '../../../test/support/testContext';
 import * as headerLabels from '../headers/headerLabels';
 
@@ -20,17 +21,10 @@ async function listRowRenders(performAction: () => Promise<void>): Promise<strin
   return subjects.sort();
 }
 
-async function markRowRead(rowName: RegExp) {
-  fireEvent(screen.getByRole('button', { name: rowName }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'Mark read' },
-  });
-  await flushUpdates();
-}
-
 test('marking one article read renders only its row', async () => {
   await renderThreadList(await createGroupContext(ARTICLES));
 
-  const renders = await listRowRenders(() => markRowRead(/^Subject b/));
+  const renders = await listRowRenders(() => runAccessibilityAction(/^Subject b/, 'Mark read'));
 
   expect(renders).toEqual(['Subject b']);
 });
@@ -39,7 +33,7 @@ test('marking a reply read renders only its row and the row of its thread', asyn
   await renderThreadList(await createGroupContext(ARTICLES));
   await pressButton(/^Expand thread/);
 
-  const renders = await listRowRenders(() => markRowRead(/^First reply/));
+  const renders = await listRowRenders(() => runAccessibilityAction(/^First reply/, 'Mark read'));
 
   expect(renders).toEqual(['First reply', 'Subject c']);
 });

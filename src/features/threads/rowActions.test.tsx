@@ -6,6 +6,7 @@ import {
   renderApp,
   renderThreadList,
 } from '../../../test/support/renderApp';
+import { runAccessibilityAction } from '../../../test/support/runAccessibilityAction';
 import { createGroupContext } from '../../../test/support/testContext';
 import { setFavourite, setWatched } from '../../database/headerFlags';
 
@@ -15,13 +16,6 @@ const ARTICLES = [
   { id: 'c', references: ['a', 'b'], from: 'Chidi <chidi@example.org>' },
 ];
 const THREAD_ROW = /^Subject a/;
-
-async function runRowAction(rowName: RegExp, actionName: string) {
-  fireEvent(screen.getByRole('button', { name: rowName }), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
-  await flushUpdates();
-}
 
 test('a long press opens a menu from which the thread can be watched', async () => {
   await renderThreadList(await createGroupContext(ARTICLES));
@@ -47,7 +41,7 @@ test('Read as conversation opens the conversation of the thread', async () => {
   const context = await createGroupContext(ARTICLES);
   const app = await renderThreadList(context);
 
-  await runRowAction(THREAD_ROW, 'Read as conversation');
+  await runAccessibilityAction(THREAD_ROW, 'Read as conversation');
 
   expect(app.getPathname()).toBe(`/conversation/${(await context.getHeader('a')).id}`);
 });
@@ -55,16 +49,16 @@ test('Read as conversation opens the conversation of the thread', async () => {
 test('Mark read marks the whole thread', async () => {
   await renderThreadList(await createGroupContext(ARTICLES));
 
-  await runRowAction(THREAD_ROW, 'Mark read');
+  await runAccessibilityAction(THREAD_ROW, 'Mark read');
 
   expect(screen.getByText(/^All read/)).toBeOnTheScreen();
 });
 
 test('a read thread offers Mark unread', async () => {
   await renderThreadList(await createGroupContext(ARTICLES));
-  await runRowAction(THREAD_ROW, 'Mark read');
+  await runAccessibilityAction(THREAD_ROW, 'Mark read');
 
-  await runRowAction(THREAD_ROW, 'Mark unread');
+  await runAccessibilityAction(THREAD_ROW, 'Mark unread');
 
   expect(screen.getByText(/^3 unread/)).toBeOnTheScreen();
 });
@@ -76,7 +70,7 @@ test.each([
 ])('after %s the list says "%s"', async (actionName, expectedText) => {
   await renderThreadList(await createGroupContext(ARTICLES));
 
-  await runRowAction(THREAD_ROW, actionName);
+  await runAccessibilityAction(THREAD_ROW, actionName);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -84,14 +78,14 @@ test.each([
 test('a group whose headers are all filtered says so', async () => {
   await renderThreadList(await createGroupContext(ARTICLES));
 
-  await runRowAction(THREAD_ROW, 'Mute thread');
+  await runAccessibilityAction(THREAD_ROW, 'Mute thread');
 
   expect(screen.getByText(/^Everything here is muted/)).toBeOnTheScreen();
 });
 
 test('Undo restores a filtered thread', async () => {
   await renderThreadList(await createGroupContext(ARTICLES));
-  await runRowAction(THREAD_ROW, 'Mute thread');
+  await runAccessibilityAction(THREAD_ROW, 'Mute thread');
 
   await pressButton('Undo');
 
@@ -102,7 +96,7 @@ test('Mute sender on a reply hides it and keeps the reply to it', async () => {
   await renderThreadList(await createGroupContext(ARTICLES));
   await pressButton(/^Expand thread/);
 
-  await runRowAction(/· Bo ·/, 'Mute sender');
+  await runAccessibilityAction(/· Bo ·/, 'Mute sender');
 
   expect(screen.queryByText('Bo')).not.toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Chidi/ })).toHaveTextContent(
@@ -112,7 +106,7 @@ test('Mute sender on a reply hides it and keeps the reply to it', async () => {
 
 test('Show lists the filtered headers', async () => {
   await renderThreadList(await createGroupContext(ARTICLES));
-  await runRowAction(THREAD_ROW, 'Mute thread');
+  await runAccessibilityAction(THREAD_ROW, 'Mute thread');
 
   await pressButton('Show 3 muted messages');
 
@@ -131,7 +125,7 @@ test('a filtered favourite stays under Favourites', async () => {
   const context = await createGroupContext(ARTICLES);
   await setFavourite(context.database, (await context.getHeader('b')).id, true);
   await renderThreadList(context);
-  await runRowAction(THREAD_ROW, 'Mute thread');
+  await runAccessibilityAction(THREAD_ROW, 'Mute thread');
 
   await pressControl('tab', 'Favourites');
 
