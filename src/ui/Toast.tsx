@@ -12,6 +12,7 @@ import { Touchable } from './Touchable';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
+const PENDING_DELAY_MS = 250;
 // Clears the tab bar and the message bar.
 const BOTTOM_OFFSET = 80;
 
@@ -33,6 +34,21 @@ export function showToast(options: ToastOptions): void {
   const visibilityTime = action || message ? LONG_DURATION_MS : SHORT_DURATION_MS;
   Toast.show({ type: 'default', props: options, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
+}
+
+/** Shows `title` if `task` is slow enough to be noticed, and hides it when `task` settles. */
+export async function showToastWhilePending<Result>(title: string, task: Promise<Result>) {
+  let isShown = false;
+  const timer = setTimeout(() => {
+    isShown = true;
+    showToast({ kind: 'info', title });
+  }, PENDING_DELAY_MS);
+  try {
+    return await task;
+  } finally {
+    clearTimeout(timer);
+    if (isShown) Toast.hide();
+  }
 }
 
 function ToastContent({ title, message, kind = 'success', action }: ToastOptions) {

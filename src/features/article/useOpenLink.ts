@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { useShowDialog } from '../../ui/Dialog';
-import { showToast } from '../../ui/Toast';
+import { showToast, showToastWhilePending } from '../../ui/Toast';
 import { useRunAction } from '../errors/useRunAction';
 import {
   getMessageHref,
@@ -15,7 +15,6 @@ import { parseNewsUrl } from './parseNewsUrl';
 
 // Any other scheme could start a call, or pass a stranger's input to another app.
 const EXTERNAL_URL = /^(?:https?:\/\/|mailto:)/i;
-const NOTICEABLE_DELAY_MS = 700;
 
 function createLinkPrompts(showDialog: ReturnType<typeof useShowDialog>): LinkPrompts {
   return {
@@ -36,11 +35,7 @@ function createLinkPrompts(showDialog: ReturnType<typeof useShowDialog>): LinkPr
       });
       return choice !== null;
     },
-    reportDelay(request) {
-      const showNotice = () => showToast({ kind: 'info', title: 'Opening link…' });
-      const timer = setTimeout(showNotice, NOTICEABLE_DELAY_MS);
-      return request.finally(() => clearTimeout(timer));
-    },
+    reportDelay: (request) => showToastWhilePending('Opening link…', request),
   };
 }
 

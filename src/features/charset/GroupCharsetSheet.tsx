@@ -20,7 +20,9 @@ export function GroupCharsetSheet({
     <CharsetSheet
       subtitle={describeGroupScope(subscription)}
       selectedCharset={getEffectiveCharset(subscription)}
-      onSelect={(charset) => runAction(selectGroupCharset(subscription, charset))}
+      onSelect={(charset) =>
+        runAction(selectGroupCharset(subscription, charset), 'Changing character set…')
+      }
       onClose={onClose}
     />
   );

@@ -19,6 +19,6 @@ export function useUnsubscribe() {
       });
       if (!choice) return;
     }
-    await runAction(removeSubscription(id));
+    await runAction(removeSubscription(id), 'Unsubscribing…');
   };
 }

@@ -9,7 +9,7 @@ const TARGET_LABELS = { header: 'Message', thread: 'Thread', group: 'Group' };
 export function useMarkRead() {
   const runAction = useRunAction();
   return async function markRead(target: ReadTarget) {
-    const headerIds = await runAction(changeReadState(target, true));
+    const headerIds = await runAction(changeReadState(target, true), 'Marking read…');
     if (!headerIds) return;
     const undoAction = { label: 'Undo', onPress: () => runAction(undoMarkRead(headerIds)) };
     showToast({

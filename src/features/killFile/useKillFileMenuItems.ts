@@ -12,7 +12,7 @@ export function useKillFileMenuItems(header: ArticleHeader, kinds: HeaderRuleKin
   const runAction = useRunAction();
 
   async function addRule(kind: HeaderRuleKind) {
-    const rule = await runAction(addHeaderRule(header, kind));
+    const rule = await runAction(addHeaderRule(header, kind), 'Muting…');
     if (!rule) return;
     showToast({
       title: `${kind === 'sender' ? getSenderLabel(header) : RULE_KINDS[kind].name} muted`,

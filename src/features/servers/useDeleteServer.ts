@@ -19,6 +19,6 @@ export function useDeleteServer() {
     });
     if (!choice) return;
     onConfirm?.();
-    await runAction(removeServer(server.id));
+    await runAction(removeServer(server.id), 'Deleting…');
   };
 }
