@@ -1,13 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
-  flushUpdates,
   pressButton,
   pressControl,
   renderMessage,
   renderThreadList,
   swipeElement,
 } from '../../../test/support/renderApp';
+import { runAccessibilityAction } from '../../../test/support/runAccessibilityAction';
 import { createGroupContext } from '../../../test/support/testContext';
 
 // The display order is a, a2, b, b2, c.
@@ -46,10 +46,7 @@ test.each([
 test('the header offers its swipe as an accessibility action', async () => {
   await renderMessage(await createGroupContext(ARTICLES), 'a');
 
-  fireEvent(screen.getByRole('button', { name: /^Show details/ }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'Next message' },
-  });
-  await flushUpdates();
+  await runAccessibilityAction(/^Show details/, 'Next message');
 
   expect(screen.getByText('Body of a2')).toBeOnTheScreen();
 });
@@ -102,3 +99,16 @@ test('under the Unread filter, Previous returns to a thread that has since been 
 
   expect(screen.getByText('Body of first')).toBeOnTheScreen();
 });
+
+test.each(['Next message', 'Next thread', 'Next unread'])(
+  '%s reports a database error',
+  async (buttonName) => {
+    const context = await createGroupContext(ARTICLES);
+    await renderMessage(context, 'a2');
+    await context.database.runQuery('ALTER TABLE threads RENAME TO unavailable');
+
+    await pressButton(buttonName);
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  },
+);

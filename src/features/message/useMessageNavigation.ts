@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import type { Sql } from '../../database/Database';
 import { showToast } from '../../ui/Toast';
 import { useRunAction } from '../errors/useRunAction';
 import { getMessageHref } from '../shell/routes';
@@ -16,6 +15,8 @@ import {
   type ReadingPosition,
 } from './readingOrder';
 
+const ADJACENT_ID_FINDERS = { message: findAdjacentMessageId, thread: findAdjacentThreadStartId };
+
 /** `direction` is the side from which the message slides in. */
 export type ShowHeader = (headerId: number, direction: Direction) => void;
 
@@ -26,39 +27,26 @@ export function useMessageNavigation(position: ReadingPosition, showHeader: Show
     shownHeaderIdRef.current = position.header.id;
   });
 
-  function readDatabase<Result>(read: (sql: Sql) => Promise<Result>) {
-    return runAction((_dispatch, _getState, { database }) => read(database));
-  }
-
-  async function showAdjacentMessage(direction: Direction) {
-    const headerId = await readDatabase((sql) => findAdjacentMessageId(sql, position, direction));
-    if (headerId !== undefined) return showHeader(headerId, direction);
-    showToast({
-      kind: 'info',
-      title: `This is the ${direction === 'next' ? 'last' : 'first'} message`,
+  function showAdjacentUnit(unit: keyof typeof ADJACENT_ID_FINDERS, direction: Direction) {
+    return runAction(async (_dispatch, _getState, { database }) => {
+      const headerId = await ADJACENT_ID_FINDERS[unit](database, position, direction);
+      if (headerId !== undefined) return showHeader(headerId, direction);
+      const ordinal = direction === 'next' ? 'last' : 'first';
+      showToast({ kind: 'info', title: `This is the ${ordinal} ${unit}` });
     });
   }
 
-  async function showAdjacentThread(direction: Direction) {
-    const headerId = await readDatabase((sql) =>
-      findAdjacentThreadStartId(sql, position, direction),
-    );
-    if (headerId !== undefined) return showHeader(headerId, direction);
-    showToast({
-      kind: 'info',
-      title: `This is the ${direction === 'next' ? 'last' : 'first'} thread`,
+  function showNextUnread() {
+    return runAction(async (_dispatch, _getState, { database }) => {
+      const headerId = await findNextUnreadId(database, position);
+      if (headerId !== undefined) return showHeader(headerId, 'next');
+      const header = await findUnreadBeyondOrder(database, position.header);
+      if (!header) return showToast({ title: 'No more unread messages' });
+      if (header.subscriptionId !== position.header.subscriptionId) {
+        showToast({ kind: 'info', title: `Now reading ${header.groupName}` });
+      }
+      router.replace(getMessageHref(header.id, { filter: 'unread' }));
     });
-  }
-
-  async function showNextUnread() {
-    const headerId = await readDatabase((sql) => findNextUnreadId(sql, position));
-    if (headerId !== undefined) return showHeader(headerId, 'next');
-    const header = await readDatabase((sql) => findUnreadBeyondOrder(sql, position.header));
-    if (!header) return showToast({ title: 'No more unread messages' });
-    if (header.subscriptionId !== position.header.subscriptionId) {
-      showToast({ kind: 'info', title: `Now reading ${header.groupName}` });
-    }
-    router.replace(getMessageHref(header.id, { filter: 'unread' }));
   }
 
   async function showParent(parent: Parent) {
@@ -71,8 +59,8 @@ export function useMessageNavigation(position: ReadingPosition, showHeader: Show
   return {
     previous: getAvailableMoves(position, 'previous'),
     next: getAvailableMoves(position, 'next'),
-    showAdjacentMessage,
-    showAdjacentThread,
+    showAdjacentMessage: (direction: Direction) => showAdjacentUnit('message', direction),
+    showAdjacentThread: (direction: Direction) => showAdjacentUnit('thread', direction),
     showNextUnread,
     showParent,
   };
