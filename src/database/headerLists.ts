@@ -24,7 +24,7 @@ const SEARCH_COLUMNS = { subject: 'search_subject', sender: 'search_sender' };
 const FILTER_CONDITIONS = {
   all: 'NOT is_filtered',
   unread: 'NOT is_filtered AND NOT is_read',
-  // A star is an explicit choice, so it takes precedence over a kill file rule.
+  // A favourite is an explicit choice, so it takes precedence over a kill file rule.
   favourites: 'is_favourite',
   filtered: 'is_filtered',
 };

@@ -1,17 +1,11 @@
-import { router } from 'expo-router';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
+import { navigateBack } from './navigateBack';
 import { CONTROL_MAX_SCALE, Text } from './Text';
 import { GUTTER } from './tokens';
-
-/** Returns to the previous screen, or to Servers when a link opened this one. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 interface ScreenHeaderProps {
   title?: string;

@@ -8,10 +8,10 @@ import {
 import { useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PAGING_TIMING } from './pagingTiming';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { GUTTER, MAX_CONTENT_WIDTH, radii } from './tokens';
-import { PAGING_TIMING } from './useSwipeGesture';
 
 function Backdrop(props: BottomSheetBackdropProps) {
   return (

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { useShowDialog } from './Dialog';
-import { navigateBack } from './ScreenHeader';
+import { navigateBack } from './navigateBack';
 
 /** Closes a form's screen once it is saved, and confirms leaving it with unsaved changes. */
 export function useFormExit({ isDirty, isSaved }: { isDirty: boolean; isSaved: boolean }): void {

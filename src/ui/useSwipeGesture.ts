@@ -1,14 +1,10 @@
 import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { playLightHaptic } from './haptics';
-import { motion, swipeDistances } from './tokens';
-
-export const PAGING_TIMING = {
-  duration: motion.pagingMs,
-  easing: Easing.bezier(...motion.pagingCurve),
-};
+import { PAGING_TIMING } from './pagingTiming';
+import { swipeDistances } from './tokens';
 
 export type SwipeDirection = 'left' | 'right';
 

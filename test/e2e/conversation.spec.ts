@@ -3,19 +3,19 @@ import { formatArticle } from '../fakes/formatArticle';
 import { expect, test } from './support/fixtures';
 import type { PreviewApp } from './support/PreviewApp';
 
-const POST_COUNT = 5;
+const ARTICLE_COUNT = 5;
 
-/** Each post is taller than the screen, so that only one at a time is seen. */
+/** Each article is taller than the screen, so that only one at a time is seen. */
 function addThread(fakeServer: FakeNntpServer): void {
-  for (let postNumber = 1; postNumber <= POST_COUNT; postNumber++) {
+  for (let articleNumber = 1; articleNumber <= ARTICLE_COUNT; articleNumber++) {
     fakeServer.spool.addArticle(
       formatArticle({
-        id: `log${postNumber}`,
-        references: postNumber === 1 ? [] : ['log1'],
+        id: `log${articleNumber}`,
+        references: articleNumber === 1 ? [] : ['log1'],
         group: 'sci.astro.amateur',
         subject: 'Observing log',
-        date: Date.now() - (POST_COUNT - postNumber) * 1000,
-        body: `Night ${postNumber}.\n\n${'Cloud\n'.repeat(30)}`,
+        date: Date.now() - (ARTICLE_COUNT - articleNumber) * 1000,
+        body: `Night ${articleNumber}.\n\n${'Cloud\n'.repeat(30)}`,
       }),
     );
   }
@@ -27,7 +27,7 @@ async function openConversation(app: PreviewApp): Promise<void> {
 }
 
 function waitForReadCount(app: PreviewApp, readCount: number): Promise<void> {
-  return expect(app.getText(`messages · ${POST_COUNT - readCount} unread`)).toBeVisible();
+  return expect(app.getText(`messages · ${ARTICLE_COUNT - readCount} unread`)).toBeVisible();
 }
 
 test.describe('read state', () => {
@@ -39,14 +39,14 @@ test.describe('read state', () => {
     await waitForReadCount(app, 1);
   });
 
-  test('Next unread scrolls to the next post, which becomes read', async ({ app }) => {
+  test('Next unread scrolls to the next article, which becomes read', async ({ app }) => {
     await app.tapButtons('Next unread');
 
     await waitForReadCount(app, 2);
     await expect(app.getText('Night 2.')).toBeInViewport();
   });
 
-  test('a conversation reopens at its first unread post', async ({ app }) => {
+  test('a conversation reopens at its first unread article', async ({ app }) => {
     await app.tapButtons('Back');
 
     await openConversation(app);
@@ -56,13 +56,13 @@ test.describe('read state', () => {
   });
 });
 
-/** Runs in the page: returns the largest overlap of two posts in any frame until all have loaded. */
+/** Runs in the page: returns the largest overlap of two articles in any frame while they load. */
 async function measureMaxOverlap(): Promise<number> {
   let maxOverlap = 0;
   while (document.querySelector('[aria-label="Loading message"]')) {
     await new Promise(requestAnimationFrame);
-    const boxes = Array.from(document.querySelectorAll('[data-testid=post]'), (post) =>
-      post.getBoundingClientRect(),
+    const boxes = Array.from(document.querySelectorAll('[data-testid=post]'), (article) =>
+      article.getBoundingClientRect(),
     ).sort((first, second) => first.top - second.top);
     boxes.forEach(({ top }, index) => {
       maxOverlap = Math.max(maxOverlap, (boxes[index - 1]?.bottom ?? top) - top);
@@ -71,7 +71,7 @@ async function measureMaxOverlap(): Promise<number> {
   return maxOverlap;
 }
 
-test('posts do not overlap while their bodies arrive', async ({ app, page, fakeServer }) => {
+test('articles do not overlap while their bodies arrive', async ({ app, page, fakeServer }) => {
   await app.launchApp();
   await app.tapButtons(/^Example News/, /^sci\.astro\.amateur/);
   const releaseResponses = fakeServer.delayResponse('ARTICLE');

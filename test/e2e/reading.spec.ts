@@ -1,7 +1,7 @@
 import { TEST_CREDENTIALS } from '../../dev/testCredentials';
 import { expect, test } from './support/fixtures';
 
-test('a new user adds a server with a login, subscribes and reads a message', async ({
+test('a new user adds a server with credentials, subscribes and reads an article', async ({
   app,
   fakeServer,
   listener,

@@ -1,7 +1,7 @@
 import { parseHostInput, type HostInput } from '../serverForm/parseHostInput';
 import { decodePercentEncoding } from './decodePercentEncoding';
 
-export type NewsTarget =
+type NewsTarget =
   | { kind: 'article'; messageId: string }
   | { kind: 'group'; groupName: string; articleNumber?: number }
   | { kind: 'groupList' };

@@ -4,12 +4,7 @@ import { useAdapters } from '../../adapters/AdaptersContext';
 import { useShowDialog } from '../../ui/Dialog';
 import { showToast, showToastWhilePending } from '../../ui/Toast';
 import { useRunAction } from '../errors/useRunAction';
-import {
-  getMessageHref,
-  getThreadListHref,
-  openGroupBrowser,
-  openServerForm,
-} from '../shell/routes';
+import { getThreadListHref, openGroupBrowser, openMessage, openServerForm } from '../shell/routes';
 import { resolveNewsUrl, type LinkDestination, type LinkPrompts } from './linkActions';
 import { parseNewsUrl } from './parseNewsUrl';
 
@@ -42,7 +37,7 @@ function createLinkPrompts(showDialog: ReturnType<typeof useShowDialog>): LinkPr
 function openDestination(destination: LinkDestination): void {
   switch (destination.kind) {
     case 'message':
-      return router.push(getMessageHref(destination.headerId));
+      return openMessage(destination.headerId);
     case 'threadList':
       return router.push(getThreadListHref(destination.subscriptionId));
     case 'groupBrowser':

@@ -1,3 +1,5 @@
+import { countCharacters, countColumns } from '../../primitives/countColumns';
+
 export interface BodyLine {
   quoteDepth: number;
   /** The columns of white space between the quote marks and `text`. */
@@ -10,17 +12,6 @@ export interface BodyLine {
 
 const TAB_WIDTH = 8;
 const QUOTE_PREFIX = /^>(?: {0,2}>){0,99} ?/;
-const DOUBLE_WIDTH_CHARACTERS =
-  /[\u2e80-\ua4cf\uac00-\ud7a3\uf900-\ufaff\ufe30-\ufe6f\uff01-\uff60]/g;
-
-/** Counts the characters of `text` that the global `pattern` matches. */
-export function countCharacters(text: string, pattern: RegExp): number {
-  return text.length - text.replace(pattern, '').length;
-}
-
-export function countColumns(text: string): number {
-  return text.length + countCharacters(text, DOUBLE_WIDTH_CHARACTERS);
-}
 
 export function expandTabs(line: string): string {
   let addedLength = 0;

@@ -1,4 +1,5 @@
-import { countCharacters, countColumns, type BodyLine } from './bodyLine';
+import { countCharacters, countColumns } from '../../primitives/countColumns';
+import type { BodyLine } from './bodyLine';
 
 // A longer line was not laid out for a terminal. The limit also bounds the cost of each pattern.
 const MAX_FIXED_WIDTH_LENGTH = 160;

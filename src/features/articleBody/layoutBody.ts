@@ -1,3 +1,4 @@
+import { SIGNATURE_SEPARATOR } from '../../mime/conventions';
 import { splitIntoSlices } from '../../primitives/splitIntoSlices';
 import type { TextBlock } from './bodyBlock';
 import { expandTabs, getCommonIndent, parseLine, parseUnquotedLine } from './bodyLine';
@@ -15,7 +16,6 @@ interface LayoutOptions {
 
 type LabelledSection = Section & Pick<TextBlock, 'kind'>;
 
-const SIGNATURE_SEPARATOR = '-- ';
 /** Fewer lines that start with ">" in a signature are part of a drawing. */
 const MIN_TRAILING_QUOTE_LINE_COUNT = 3;
 const NOMINAL_LINE_LENGTH = 74;

@@ -1,4 +1,5 @@
-import { countColumns, getCommonIndent, type BodyLine } from './bodyLine';
+import { countColumns } from '../../primitives/countColumns';
+import { getCommonIndent, type BodyLine } from './bodyLine';
 import { LIST_MARKER } from './classifyLine';
 
 /** Hard wrapping happens between these columns. A break outside them is the author's. */

@@ -73,13 +73,20 @@ test("a declared charset takes precedence over the group's choice", async () => 
   expect(screen.getByText('рТЙЧЕФ')).toBeOnTheScreen();
 });
 
-test('ignoring the label re-decodes the article and leaves the group unchanged', async () => {
-  const { database, subscriptionId } = await renderKoi8Message('windows-1251');
+test('ignoring the label re-decodes the article', async () => {
+  await renderKoi8Message('windows-1251');
 
   await forceKoi8();
 
   expect(screen.getByText('Привет')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Тема' })).toBeOnTheScreen();
+});
+
+test('ignoring the label leaves the group unchanged', async () => {
+  const { database, subscriptionId } = await renderKoi8Message('windows-1251');
+
+  await forceKoi8();
+
   expect(await getSubscription(database, subscriptionId)).toMatchObject({ charsetOverride: null });
 });
 

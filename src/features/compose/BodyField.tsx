@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../ui/Text';
+import { removeSignature } from '../articleBody/signature';
 import { ComposeInput } from './ComposeInput';
 import type { ComposeValues } from './composeSchema';
-import { removeSignature } from './replyText';
 
 /** The input grows with its text, so that the enclosing scroll view can follow the caret. */
 export function BodyField({ autoFocus }: { autoFocus: boolean }) {

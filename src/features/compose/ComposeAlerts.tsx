@@ -6,6 +6,7 @@ import { QuotesIcon } from 'phosphor-react-native/src/icons/Quotes';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import type { Server } from '../../database/servers';
+import { POSTER_KEYWORD } from '../../mime/conventions';
 import type { Failure } from '../../primitives/AppError';
 import { InlineAlert } from '../../ui/InlineAlert';
 import { getFailurePresentation } from '../errors/getFailurePresentation';
@@ -80,7 +81,7 @@ export function ParentAlert({ parent: { header, isLoaded, followupTo } }: { pare
       />
     );
   }
-  if (followupTo.includes('poster')) {
+  if (followupTo.includes(POSTER_KEYWORD)) {
     return (
       <InlineAlert
         tone="amber"

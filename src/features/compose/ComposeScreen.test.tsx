@@ -11,7 +11,7 @@ import { composeMessage } from '../../../test/support/renderCompose';
 import { createGroupContext } from '../../../test/support/testContext';
 import { fetchGroupList } from '../../sync/fetchGroupList';
 
-test('after sending, the thread list shows the post marked You', async () => {
+test('after sending, the thread list shows the article marked You', async () => {
   await composeMessage(await createGroupContext());
 
   await pressButton('Send');
@@ -157,7 +157,7 @@ describe('with photo access denied', () => {
   });
 });
 
-test('refuses a picture over 2 MB', async () => {
+test('refuses an image over 2 MB', async () => {
   const context = await createGroupContext();
   mockPickedImage(context, new Uint8Array(3_000_000));
   await composeMessage(context);

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import type { DraftContent, DraftImage } from '../../database/drafts';
 import type { Server } from '../../database/servers';
+import { POSTER_KEYWORD } from '../../mime/conventions';
+import { removeSignature } from '../articleBody/signature';
 import { EMAIL_ADDRESS, singleLineText } from '../serverForm/serverFormSchema';
 import { formatGroupList, parseGroupList } from './groupList';
-import { removeSignature } from './replyText';
 
 const MAX_SUBJECT_LENGTH = 250;
 const ADDRESS_MESSAGE = 'Enter an address such as you@example.org.';
@@ -17,7 +18,7 @@ export const composeSchema = posterSchema.extend({
   groups: singleLineText.refine((text) => parseGroupList(text).length > 0, 'Add a group.'),
   followupTo: singleLineText.refine((text) => {
     const names = parseGroupList(text);
-    return names.length === 1 || !names.includes('poster');
+    return names.length === 1 || !names.includes(POSTER_KEYWORD);
   }, 'Enter either groups or “poster”.'),
   replyTo: z
     .string()

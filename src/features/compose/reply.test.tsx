@@ -48,10 +48,15 @@ test('names every group of a crossposted parent in one POST', async () => {
   ]);
 });
 
-test('goes to the Followup-To group and says so', async () => {
+test('names the Followup-To group', async () => {
+  await composeReply({ headers: { 'Followup-To': 'example.other' } });
+
+  expect(screen.getByText('Replies go to example.other')).toBeOnTheScreen();
+});
+
+test('goes to the Followup-To group', async () => {
   const { fakeServer } = await composeReply({ headers: { 'Followup-To': 'example.other' } });
   fakeServer.spool.addGroup('example.other');
-  expect(screen.getByText('Replies go to example.other')).toBeOnTheScreen();
 
   await sendReply();
 
@@ -78,7 +83,7 @@ test('sends a reply that is only quotation after a confirmation', async () => {
   expect(fakeServer.postedArticles).toHaveLength(1);
 });
 
-test('Cancel this message removes a post sent from the app and returns to the list', async () => {
+test('Cancel this message removes an article sent from the app and returns to the list', async () => {
   await composeMessage(await createGroupContext());
   await pressButton('Send');
   await pressButton(/^Typed subject/);

@@ -1,4 +1,4 @@
-import { appendSignature, createQuotation, createReplySubject, isOnlyQuotation } from './replyText';
+import { createQuotation, createReplySubject, isOnlyQuotation } from './replyText';
 
 const PARENT = { fromName: 'Chidi', date: Date.UTC(2027, 0, 9, 8) };
 
@@ -38,10 +38,6 @@ test('wraps an unwrapped paragraph at its quote depth', () => {
     `> >${' word'.repeat(13)}`,
     `> >${' word'.repeat(7)}`,
   ]);
-});
-
-test.each(['Ana', '-- \nAna', '--\nAna'])('the signature %j gets one separator', (signature) => {
-  expect(appendSignature('Text', signature)).toBe('Text\n\n-- \nAna');
 });
 
 test.each([

@@ -1,9 +1,10 @@
 import type { ArticleHeader } from '../../database/headers';
-import { countColumns, WRAP_COLUMN_COUNT, wrapLine } from '../../mime/wrapText';
+import { WRAP_COLUMN_COUNT, wrapLine } from '../../mime/wrapText';
+import { countColumns } from '../../primitives/countColumns';
 import { removeReplyPrefixes } from '../../threading/normalizeSubject';
+import { removeSignature } from '../articleBody/signature';
 import { getSenderLabel } from '../headers/headerLabels';
 
-const SIGNATURE_SEPARATOR = '-- ';
 // A longer line is an unwrapped paragraph, as flowed text and HTML yield.
 const MAX_HARD_WRAPPED_COLUMN_COUNT = 80;
 // Bounded, so that the prefix leaves room for text.
@@ -11,19 +12,6 @@ const QUOTE_PREFIX = /^(?:> ?){0,16}/;
 
 export function createReplySubject(parentSubject: string): string {
   return `Re: ${removeReplyPrefixes(parentSubject)}`;
-}
-
-/** Returns the text before the last signature separator. */
-export function removeSignature(text: string): string {
-  const lines = text.split('\n');
-  const separatorIndex = lines.lastIndexOf(SIGNATURE_SEPARATOR);
-  return separatorIndex === -1 ? text : lines.slice(0, separatorIndex).join('\n');
-}
-
-/** A separator that the user typed into `signature` is not repeated. */
-export function appendSignature(text: string, signature: string): string {
-  if (signature === '') return text;
-  return `${text}\n\n${SIGNATURE_SEPARATOR}\n${signature.replace(/^-- ?\n/, '')}`;
 }
 
 /** Quoted lines are sent as they are, so an unwrapped paragraph is wrapped here. */

@@ -2,14 +2,16 @@ import { getEditableDraft, type DraftContent } from '../../database/drafts';
 import { getHeader, getHeaderReferences, type ArticleHeader } from '../../database/headers';
 import { getServer } from '../../database/servers';
 import { getSubscription } from '../../database/subscriptions';
+import { POSTER_KEYWORD } from '../../mime/conventions';
 import type { DecodedArticle } from '../../mime/decodeArticle';
 import { getPlainText } from '../../mime/getPlainText';
 import type { Failure } from '../../primitives/AppError';
 import type { AppThunk } from '../../store/createStore';
 import { createRandomId } from '../../sync/createRandomId';
 import type { Services } from '../../sync/services';
+import { appendSignature } from '../articleBody/signature';
 import { loadParentArticle } from './replyActions';
-import { appendSignature, createQuotation, createReplySubject } from './replyText';
+import { createQuotation, createReplySubject } from './replyText';
 
 /** The route parameters. Exactly one is set. */
 export type ComposeParams = { draftId?: string; parentHeaderId?: string; subscriptionId?: string };
@@ -50,7 +52,7 @@ async function createDraft(
 }
 
 function getReplyGroups(header: ArticleHeader, article: DecodedArticle | null): string[] {
-  const followupGroups = article?.followupTo.filter((name) => name !== 'poster') ?? [];
+  const followupGroups = article?.followupTo.filter((name) => name !== POSTER_KEYWORD) ?? [];
   if (followupGroups.length > 0) return followupGroups;
   return article?.newsgroups.length ? article.newsgroups : [header.groupName];
 }

@@ -5,7 +5,7 @@ import type { ArticleHeader } from '../../database/headers';
 import { convertToFailure, type Failure } from '../../primitives/AppError';
 import { useAppDispatch } from '../../store/hooks';
 import { useShowDialog } from '../../ui/Dialog';
-import { navigateBack } from '../../ui/ScreenHeader';
+import { navigateBack } from '../../ui/navigateBack';
 import type { MenuItem } from '../../ui/SheetMenu';
 import { showToast } from '../../ui/Toast';
 import { cancelSentArticle } from '../drafts/draftActions';

@@ -6,7 +6,8 @@ import { useState } from 'react';
 import type { ArticleHeader } from '../../database/headers';
 import { formatCount, joinDetails } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
-import { navigateBack, ScreenHeader } from '../../ui/ScreenHeader';
+import { navigateBack } from '../../ui/navigateBack';
+import { ScreenHeader } from '../../ui/ScreenHeader';
 import { SheetMenu } from '../../ui/SheetMenu';
 import { useRunAction } from '../errors/useRunAction';
 import { changeReadState, toggleWatched } from '../headers/headerActions';
@@ -34,7 +35,7 @@ export function ConversationHeader({ rootHeader, headers }: ConversationHeaderPr
   );
   const target = { kind: 'thread', id: rootHeader.id } as const;
 
-  // Staying on the screen would mark the posts read again.
+  // Staying on the screen would mark the articles read again.
   function markUnreadAndLeave() {
     navigateBack();
     void runAction(changeReadState(target, false));

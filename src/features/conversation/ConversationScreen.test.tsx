@@ -7,7 +7,7 @@ import {
   type ServerContext,
 } from '../../../test/support/testContext';
 import { setReadState } from '../../database/headerFlags';
-import { MIN_VIEW_TIME_MS } from './Post';
+import { MIN_VIEW_TIME_MS } from './ConversationRow';
 
 function createThreadContext(replyFields?: Partial<ArticleFields>) {
   return createGroupContext([
@@ -44,7 +44,7 @@ describe('content', () => {
     expect(screen.getAllByText(/Answer|Motto/)).toHaveLength(1);
   });
 
-  test('an HTML-only post shows its text', async () => {
+  test('an HTML-only article shows its text', async () => {
     const headers = { 'Content-Type': 'text/html' };
     await renderConversation(
       await createThreadContext({ headers, body: '<p>Clear <b>sky</b></p>' }),
@@ -53,7 +53,7 @@ describe('content', () => {
     expect(screen.getByText('Clear sky')).toBeOnTheScreen();
   });
 
-  test('a very long post continues in Message', async () => {
+  test('a very long article continues in Message', async () => {
     const context = await createThreadContext({ body: 'count += 1;\n'.repeat(1000) });
     const app = await renderConversation(context);
 
@@ -62,7 +62,7 @@ describe('content', () => {
     expect(app.getPathname()).toBe(`/message/${(await context.getHeader('a2')).id}`);
   });
 
-  test('a filtered post is left out and its reply stays', async () => {
+  test('a filtered article is left out and its reply stays', async () => {
     const context = await createThreadContext();
     await context.database.runQuery('UPDATE headers SET is_filtered = 1 WHERE depth = 0', []);
 
@@ -72,7 +72,7 @@ describe('content', () => {
     expect(screen.getByText('In reply to a muted message')).toBeOnTheScreen();
   });
 
-  test('a thread whose posts are all filtered says so', async () => {
+  test('a thread whose articles are all filtered says so', async () => {
     const context = await createThreadContext();
     await context.database.runQuery('UPDATE headers SET is_filtered = 1', []);
 
@@ -89,7 +89,7 @@ describe('content', () => {
 });
 
 describe('fetching', () => {
-  test('bodies are requested starting from the first unread post', async () => {
+  test('bodies are requested starting from the first unread article', async () => {
     const context = await createGroupContext(createReplyChain(3));
     const { id } = await context.getHeader('a1');
     await context.database.runTransaction((sql) => setReadState(sql, { kind: 'header', id }, true));
@@ -161,7 +161,7 @@ describe('fetching', () => {
 });
 
 describe('read state', () => {
-  test('a post in view becomes read and keeps its New chip', async () => {
+  test('an article in view becomes read and keeps its New chip', async () => {
     await renderConversation(await createThreadContext());
 
     await advanceTime(MIN_VIEW_TIME_MS);
@@ -170,7 +170,7 @@ describe('read state', () => {
     expect(screen.getAllByText('New')).toHaveLength(2);
   });
 
-  test('a post whose body could not be fetched stays unread', async () => {
+  test('an article whose body could not be fetched stays unread', async () => {
     const context = await createThreadContext();
     context.adapters.network.setState({ isOffline: true });
     await renderConversation(context);

@@ -10,9 +10,9 @@ import { PendingScreen } from '../errors/PendingScreen';
 import { useGetHeaderQuery, useListThreadHeadersQuery } from '../headers/headersApi';
 import { openKillFileRules } from '../shell/routes';
 import { ConversationHeader } from './ConversationHeader';
-import { PostList } from './PostList';
+import { ConversationList } from './ConversationList';
 
-function MutedThreadState() {
+function FilteredThreadState() {
   return (
     <ScrollView>
       <EmptyState
@@ -43,9 +43,9 @@ export function ConversationScreen() {
     <Screen>
       <ConversationHeader rootHeader={rootHeader} headers={headers} />
       {headers.length > 0 ? (
-        <PostList thread={rootHeader} headers={headers} threadHeaders={threadHeaders} />
+        <ConversationList thread={rootHeader} headers={headers} threadHeaders={threadHeaders} />
       ) : (
-        <MutedThreadState />
+        <FilteredThreadState />
       )}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime, flushUpdates, pressButton, renderApp } from '../../../test/support/renderApp';
 import { createGroupContext } from '../../../test/support/testContext';
-import { MIN_VIEW_TIME_MS } from './Post';
+import { MIN_VIEW_TIME_MS } from './ConversationRow';
 
 async function renderThread({ isPostingAllowed = true } = {}) {
   const context = await createGroupContext([
@@ -15,13 +15,13 @@ async function renderThread({ isPostingAllowed = true } = {}) {
   return { app, replyId, getHeader: context.getHeader };
 }
 
-describe("a post's menu", () => {
+describe("an article's menu", () => {
   async function chooseReplyOption(label: string) {
     await pressButton('Options for message from Bo');
     await pressButton(label);
   }
 
-  test('Add favourite stars that post', async () => {
+  test('Add favourite sets isFavourite on that article', async () => {
     const { getHeader } = await renderThread();
 
     await chooseReplyOption('Add favourite');
@@ -29,7 +29,7 @@ describe("a post's menu", () => {
     expect(await getHeader('reply')).toMatchObject({ isFavourite: true });
   });
 
-  test('Reply opens Compose for that post', async () => {
+  test('Reply opens Compose for that article', async () => {
     const { app, replyId } = await renderThread();
 
     await chooseReplyOption('Reply');
@@ -46,7 +46,7 @@ describe("a post's menu", () => {
     expect(screen.queryByRole('button', { name: 'Reply' })).not.toBeOnTheScreen();
   });
 
-  test('Mark unread holds while the post stays in view', async () => {
+  test('Mark unread holds while the article stays in view', async () => {
     const { getHeader } = await renderThread();
     await advanceTime(MIN_VIEW_TIME_MS);
 
@@ -56,7 +56,7 @@ describe("a post's menu", () => {
     expect(await getHeader('reply')).toMatchObject({ isRead: false });
   });
 
-  test('Open message opens that post in Message', async () => {
+  test('Open message opens that article in Message', async () => {
     const { app, replyId } = await renderThread();
 
     await chooseReplyOption('Open message');
@@ -64,7 +64,7 @@ describe("a post's menu", () => {
     expect(app.getPathname()).toBe(`/message/${replyId}`);
   });
 
-  test("Mute sender removes only that sender's post", async () => {
+  test("Mute sender removes only that sender's article", async () => {
     await renderThread();
 
     await chooseReplyOption('Mute sender');
@@ -87,7 +87,7 @@ describe('the header', () => {
     expect(screen.getByRole('button', { name: 'Stop watching' })).toBeOnTheScreen();
   });
 
-  test('Mark thread read includes a post that was marked unread', async () => {
+  test('Mark thread read includes an article that was marked unread', async () => {
     await renderThread();
     await advanceTime(MIN_VIEW_TIME_MS);
     await pressButton('Options for message from Bo');
@@ -98,7 +98,7 @@ describe('the header', () => {
     expect(screen.getByText('2 messages · All read')).toBeOnTheScreen();
   });
 
-  test('Mark thread unread leaves the screen, so that the posts stay unread', async () => {
+  test('Mark thread unread leaves the screen, so that the articles stay unread', async () => {
     const { app, getHeader } = await renderThread();
     await advanceTime(MIN_VIEW_TIME_MS);
 
@@ -110,7 +110,7 @@ describe('the header', () => {
     expect(await getHeader('reply')).toMatchObject({ isRead: false });
   });
 
-  test('Mute thread hides every post', async () => {
+  test('Mute thread hides every article', async () => {
     await renderThread();
 
     await chooseThreadOption('Mute thread');

@@ -1,9 +1,9 @@
 import type { BodyBlock } from '../articleBody/bodyBlock';
 import { sumLineCounts } from '../articleBody/foldQuotes';
 
-// A post is one row of the list and is mounted whole, so its size has limits.
-const MAX_POST_LINE_COUNT = 120;
-const MAX_POST_BLOCK_COUNT = 60;
+// An article is one row of the list and is mounted whole, so its size has limits.
+const MAX_ARTICLE_LINE_COUNT = 120;
+const MAX_ARTICLE_BLOCK_COUNT = 60;
 /** Longer text after "-- " may be content, so it stays visible. */
 const MAX_OMITTED_SIGNATURE_LINE_COUNT = 8;
 
@@ -14,13 +14,13 @@ function omitSignature(blocks: BodyBlock[]): BodyBlock[] {
   return blocks.filter(({ kind }) => kind !== 'signature');
 }
 
-/** Returns the blocks that a conversation shows of one post, and the length of the remainder. */
+/** Returns the blocks that a conversation shows of one article, and the length of the remainder. */
 export function getVisibleBlocks(allBlocks: BodyBlock[]) {
   const blocks = omitSignature(allBlocks);
   const visibleBlocks: BodyBlock[] = [];
   let lineCount = 0;
-  for (const block of blocks.slice(0, MAX_POST_BLOCK_COUNT)) {
-    if (lineCount >= MAX_POST_LINE_COUNT) break;
+  for (const block of blocks.slice(0, MAX_ARTICLE_BLOCK_COUNT)) {
+    if (lineCount >= MAX_ARTICLE_LINE_COUNT) break;
     visibleBlocks.push(block);
     if (block.kind !== 'quoteToggle') lineCount += block.lineCount;
   }

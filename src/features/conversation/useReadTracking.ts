@@ -3,11 +3,11 @@ import type { ArticleHeader } from '../../database/headers';
 import { useRunAction } from '../errors/useRunAction';
 import { changeReadState } from '../headers/headerActions';
 
-/** Marks posts read as they are seen. `markedIds` holds the posts that it has marked. */
+/** Marks articles read as they are seen. `markedIds` holds the articles that it has marked. */
 export function useReadTracking() {
   const runAction = useRunAction();
   const [markedIds, setMarkedIds] = useState<ReadonlySet<number>>(new Set());
-  // Each post counts as seen once, so that Mark unread is not undone while the post is in view.
+  // Each article counts as seen once, so that Mark unread is not undone while it is in view.
   const seenIdsRef = useRef(new Set<number>());
 
   const markSeen = useCallback(

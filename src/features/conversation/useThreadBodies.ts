@@ -52,8 +52,8 @@ export function loadThreadBodies(
   };
 }
 
-/** Fetches a thread's bodies until unmount, and again when `postCount` or connectivity changes. */
-export function useThreadBodies({ serverId, rootId }: ThreadKey, postCount: number) {
+/** Fetches a thread's bodies until unmount, again when `articleCount` or connectivity changes. */
+export function useThreadBodies({ serverId, rootId }: ThreadKey, articleCount: number) {
   const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
   const [attemptCount, setAttemptCount] = useState(0);
@@ -68,7 +68,7 @@ export function useThreadBodies({ serverId, rootId }: ThreadKey, postCount: numb
       controller.abort();
       setResult({});
     };
-  }, [dispatch, serverId, rootId, postCount, isOffline, attemptCount]);
+  }, [dispatch, serverId, rootId, articleCount, isOffline, attemptCount]);
 
   const retryFetch = useCallback(() => setAttemptCount((count) => count + 1), []);
   return { ...result, retryFetch };

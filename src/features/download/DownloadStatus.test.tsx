@@ -17,7 +17,7 @@ async function renderGroups() {
   return context;
 }
 
-test("a group's menu downloads its messages", async () => {
+test("a group's menu downloads its articles", async () => {
   await renderGroups();
 
   await pressButton('Options for example.test');
@@ -35,7 +35,7 @@ test('a second download has nothing to do', async () => {
   expect(screen.getByText('Nothing to download')).toBeOnTheScreen();
 });
 
-test('the result counts the messages that the server no longer has', async () => {
+test('the result counts the articles that the server no longer has', async () => {
   const { fakeServer } = await renderGroups();
   fakeServer.setResponse('ARTICLE <a3@', '430 No such article');
 
@@ -46,11 +46,19 @@ test('the result counts the messages that the server no longer has', async () =>
   ).toBeOnTheScreen();
 });
 
+test('the progress counts the bodies that have arrived', async () => {
+  const { fakeServer } = await renderGroups();
+  fakeServer.delayResponse('ARTICLE <a3@');
+
+  await pressButton(DOWNLOAD_ALL);
+
+  expect(screen.getByRole('progressbar', { name: 'Downloading… 2 of 3' })).toBeOnTheScreen();
+});
+
 test('Cancel replaces the progress with what was kept', async () => {
   const { fakeServer } = await renderGroups();
   fakeServer.delayResponse('ARTICLE <a3@');
   await pressButton(DOWNLOAD_ALL);
-  expect(screen.getByRole('progressbar', { name: 'Downloading… 2 of 3' })).toBeOnTheScreen();
 
   await pressButton('Cancel');
 

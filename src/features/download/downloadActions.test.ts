@@ -114,7 +114,7 @@ test('a request made while Cancel is taking effect is not lost', async () => {
   expect(await context.listBodyStates()).toEqual(['loaded']);
 });
 
-test('opening a message does not wait for a stalled download', async () => {
+test('opening an article does not wait for a stalled download', async () => {
   const context = await createDownloadContext(createRootArticles(2));
   context.fakeServer.setOverride('ARTICLE', { fault: 'stall', times: 1 });
   void context.downloadGroups();

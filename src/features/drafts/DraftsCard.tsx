@@ -3,23 +3,21 @@ import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTi
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { StyleSheet, View } from 'react-native';
 import type { Draft } from '../../database/drafts';
-import { Avatar } from '../../ui/Avatar';
 import { RowCard } from '../../ui/Card';
 import { formatElapsedTime, joinDetails } from '../../ui/format';
 import { ListRow, ListRowContent } from '../../ui/ListRow';
+import { AVATAR_DIVIDER_INSET, RowAvatar } from '../../ui/RowAvatar';
 import { Section } from '../../ui/Section';
 import { describeFailure } from '../errors/describeFailure';
 import { getSubjectLabel } from '../headers/headerLabels';
 import { openCompose } from '../shell/routes';
 import { useListUnsentDraftsQuery } from './draftsApi';
 
-const AVATAR_PROPS = { size: 34, shape: 'square' } as const;
-
 function DraftRow({ draft }: { draft: Draft }) {
   const { failure } = draft;
   const titleProps = { title: getSubjectLabel(draft), maxLineCount: 1 };
   if (draft.state === 'sending') {
-    const avatar = <Avatar content={PaperPlaneTiltIcon} tone="violet" {...AVATAR_PROPS} />;
+    const avatar = <RowAvatar icon={PaperPlaneTiltIcon} tone="violet" />;
     return <ListRowContent {...titleProps} subtitle="Sending…" leading={avatar} />;
   }
   const rowProps = {
@@ -33,7 +31,7 @@ function DraftRow({ draft }: { draft: Draft }) {
         {...rowProps}
         subtitle={joinDetails('Not sent', describeFailure(failure).title)}
         subtitleColor="red"
-        leading={<Avatar content={WarningIcon} tone="red" {...AVATAR_PROPS} />}
+        leading={<RowAvatar icon={WarningIcon} tone="red" />}
       />
     );
   }
@@ -41,7 +39,7 @@ function DraftRow({ draft }: { draft: Draft }) {
     <ListRow
       {...rowProps}
       subtitle={joinDetails(draft.groups.join(', '), formatElapsedTime(draft.updatedAt))}
-      leading={<Avatar content={NotePencilIcon} tone="violet" {...AVATAR_PROPS} />}
+      leading={<RowAvatar icon={NotePencilIcon} tone="violet" />}
     />
   );
 }
@@ -53,7 +51,7 @@ export function DraftsCard() {
   return (
     <View style={styles.section}>
       <Section label="Drafts">
-        <RowCard dividerInset={AVATAR_PROPS.size + 28}>
+        <RowCard dividerInset={AVATAR_DIVIDER_INSET}>
           {drafts.map((draft) => (
             <DraftRow key={draft.id} draft={draft} />
           ))}

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import {
   decodePostedArticle,
@@ -13,6 +13,7 @@ import {
   renderThreadList,
 } from '../../../test/support/renderApp';
 import { composeMessage } from '../../../test/support/renderCompose';
+import { runAccessibilityAction } from '../../../test/support/runAccessibilityAction';
 import { createGroupContext } from '../../../test/support/testContext';
 import {
   getDraft,
@@ -22,7 +23,7 @@ import {
 } from '../../database/drafts';
 import { postDraft } from '../../sync/postDraft';
 
-test('text and picture survive the app being killed', async () => {
+test('text and image survive the app being killed', async () => {
   const context = await createGroupContext();
   mockPickedImage(context);
   await composeMessage(context);
@@ -132,10 +133,7 @@ test('deleting a server says how many unsent drafts go with it', async () => {
   await postDraft(context.services, 'sent');
   await renderApp(context);
 
-  fireEvent(screen.getByRole('button', { name: /^Example News/ }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'Delete' },
-  });
-  await flushUpdates();
+  await runAccessibilityAction(/^Example News/, 'Delete');
 
   expect(screen.getByText(/You also lose 2 drafts\./)).toBeOnTheScreen();
 });

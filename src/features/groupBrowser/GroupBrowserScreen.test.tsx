@@ -11,11 +11,20 @@ async function createCachedListContext() {
   return context;
 }
 
-test('Cancel keeps the groups that arrived and says that the list is partial', async () => {
+async function renderStalledDownload() {
   const context = await createServerContext();
   context.fakeServer.setResponse('LIST', '215 List follows\r\ncomp.lang.c 9 1 y');
   await renderApp(context, `/browse/${context.server.id}`);
+}
+
+test('the progress counts the groups that have arrived', async () => {
+  await renderStalledDownload();
+
   expect(screen.getByText('Loading groups… 1 so far')).toBeOnTheScreen();
+});
+
+test('Cancel keeps the groups that arrived and says that the list is partial', async () => {
+  await renderStalledDownload();
 
   await pressButton('Cancel');
 

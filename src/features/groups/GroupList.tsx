@@ -6,13 +6,12 @@ import { Button } from '../../ui/Button';
 import { RowCardItem } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
+import { AVATAR_DIVIDER_INSET } from '../../ui/RowAvatar';
 import { useTheme } from '../../ui/theme';
 import { GroupCharsetSheet } from '../charset/GroupCharsetSheet';
 import { openGroupBrowser } from '../shell/routes';
 import { GroupMenu } from './GroupMenu';
 import { GroupRow } from './GroupRow';
-
-const AVATAR_DIVIDER_INSET = 62;
 
 interface GroupListProps {
   serverId: string;

@@ -5,11 +5,12 @@ import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Subscription } from '../../database/subscriptions';
-import { Avatar, hashToTone } from '../../ui/Avatar';
+import { hashToTone } from '../../ui/Avatar';
 import { CountBadge } from '../../ui/CountBadge';
 import { joinDetails } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
 import { ListRowContent } from '../../ui/ListRow';
+import { RowAvatar } from '../../ui/RowAvatar';
 import { Touchable } from '../../ui/Touchable';
 import { describeFailure } from '../errors/describeFailure';
 import { getThreadListHref } from '../shell/routes';
@@ -42,10 +43,8 @@ export const GroupRow = memo(function GroupRow(props: GroupRowProps) {
           maxLineCount={3}
           leading={
             hasAvatar && (
-              <Avatar
-                shape="square"
-                size={34}
-                content={errorTitle ? WarningIcon : HashIcon}
+              <RowAvatar
+                icon={errorTitle ? WarningIcon : HashIcon}
                 tone={errorTitle ? 'amber' : hashToTone(name)}
               />
             )

@@ -19,7 +19,7 @@ test.each([
   expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
 });
 
-test('reopening does not retry a failed login', async () => {
+test('reopening does not retry rejected credentials', async () => {
   const context = await createServerContext({ ...TEST_CREDENTIALS, requiresLogin: true });
   await context.subscribeGroup('example.test');
   await renderApp(context);

@@ -26,7 +26,7 @@ function escapeHtml(text: string): string {
 function formatAttachment(attachment: Attachment, href: string, dataUrl?: string): string {
   if (dataUrl) {
     const caption = escapeHtml(getImageCaption(attachment));
-    return `<a class="picture" href="${href}"><img src="${dataUrl}" alt="">${caption}</a>`;
+    return `<a class="image" href="${href}"><img src="${dataUrl}" alt="">${caption}</a>`;
   }
   const name = escapeHtml(attachment.name);
   return `<a class="file" href="${href}"><b>${name}</b>${describeFile(attachment)}</a>`;

@@ -38,9 +38,9 @@ function formatStyleSheet({ scheme, colors, fontScale }: DocumentTheme): string 
     blockquote blockquote { color: ${colors.green} }
     blockquote blockquote blockquote { color: ${colors.amber} }
     blockquote blockquote blockquote blockquote { color: ${colors.violet} }
-    .notice, a.picture, a.file { color: ${colors.muted}; ${formatTextSize('metadata')} }
-    a.picture, a.file { display: block; margin-top: 12px; text-decoration: none }
-    a.picture img { display: block; margin-bottom: 6px }
+    .notice, a.image, a.file { color: ${colors.muted}; ${formatTextSize('metadata')} }
+    a.image, a.file { display: block; margin-top: 12px; text-decoration: none }
+    a.image img { display: block; margin-bottom: 6px }
     .notice, a.file { padding: 9px 14px; border: 1px solid ${colors.border};
       border-radius: ${radii.field}px; background: ${colors.surface} }
     a.file b { display: block; color: ${colors.text}; ${formatTextSize('secondary')} }`;

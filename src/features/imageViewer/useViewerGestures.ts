@@ -1,8 +1,8 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { PAGING_TIMING } from '../../ui/pagingTiming';
 import { swipeDistances } from '../../ui/tokens';
-import { PAGING_TIMING } from '../../ui/useSwipeGesture';
 import type { Dimensions } from '../article/readRasterInfo';
 import { useZoomGestures } from './useZoomGestures';
 

@@ -1,6 +1,6 @@
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { PAGING_TIMING } from '../../ui/useSwipeGesture';
+import { PAGING_TIMING } from '../../ui/pagingTiming';
 import type { Dimensions } from '../article/readRasterInfo';
 
 const DOUBLE_TAP_SCALE = 2.5;

@@ -1,20 +1,15 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { router } from 'expo-router';
 import { memo } from 'react';
 import type { ArticleHeader } from '../../database/headers';
 import { joinDetails } from '../../ui/format';
 import { describeHeader } from '../headers/headerLabels';
 import { HeaderMarks, NotDownloadedNote } from '../headers/HeaderMarks';
-import { getMessageHref } from '../shell/routes';
+import { openMessage } from '../shell/routes';
 import { ExcerptCard } from './ExcerptCard';
 import { useGetExcerptQuery } from './inboxApi';
 
 // Two blank lines, so that the card keeps its height when the excerpt arrives.
 const PLACEHOLDER_EXCERPT = '\u00A0\n\u00A0';
-
-export function openMessage(headerId: number): void {
-  router.push(getMessageHref(headerId));
-}
 
 interface ArticleCardProps {
   header: ArticleHeader;

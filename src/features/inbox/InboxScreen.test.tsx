@@ -53,7 +53,7 @@ test('reading a reply clears its unread mark and the badge', async () => {
   expect(queryBadge()).toBeNull();
 });
 
-test('a message starred in its group appears in the mounted Favourites section', async () => {
+test('a favourite added in its group appears in the mounted Favourites section', async () => {
   await renderApp(await createGroupContext([{ id: 'a' }]));
   await pressControl('tab', 'Inbox');
   await pressControl('tab', 'Favourites');
@@ -74,7 +74,7 @@ test('a message starred in its group appears in the mounted Favourites section',
   expect(screen.getByText('Body of a')).toBeOnTheScreen();
 });
 
-test('removing a star removes the message from Favourites', async () => {
+test('Remove favourite removes the article from Favourites', async () => {
   const context = await createGroupContext([{ id: 'a' }]);
   await setFavourite(context.database, (await context.getHeader('a')).id, true);
   await renderApp(context, '/inbox');

@@ -12,8 +12,8 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useRunAction } from '../errors/useRunAction';
 import { RefreshButton } from '../refresh/RefreshButton';
 import { refreshAllServers } from '../servers/serverActions';
+import { openMessage } from '../shell/routes';
 import { ThreadedList } from '../threads/ThreadedList';
-import { openMessage } from './ArticleCard';
 import { InboxList } from './InboxList';
 import { InboxRefreshAlert } from './InboxRefreshAlert';
 

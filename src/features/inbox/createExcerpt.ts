@@ -2,7 +2,7 @@ import { collapseWhitespace } from '../../primitives/collapseWhitespace';
 import { findSearchMatch } from '../../primitives/findSearchMatch';
 import { parseLine, type BodyLine } from '../articleBody/bodyLine';
 import { isAttribution } from '../articleBody/isAttribution';
-import { removeSignature } from '../compose/replyText';
+import { removeSignature } from '../articleBody/signature';
 
 // More than two lines hold on a tablet, so it is the text view that truncates.
 const MAX_EXCERPT_LENGTH = 300;

@@ -6,6 +6,7 @@ import { RowCardItem } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { formatCount } from '../../ui/format';
 import { List } from '../../ui/List';
+import { AVATAR_DIVIDER_INSET } from '../../ui/RowAvatar';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { PendingScreen } from '../errors/PendingScreen';
@@ -41,7 +42,7 @@ export function KillFileRulesScreen() {
           </EmptyState>
         }
         renderItem={({ item: rule, index }) => (
-          <RowCardItem index={index} rowCount={rules.length} dividerInset={62}>
+          <RowCardItem index={index} rowCount={rules.length} dividerInset={AVATAR_DIVIDER_INSET}>
             <RuleRow
               rule={rule}
               scopeLabel={getScopeLabel(scopes, rule.subscriptionId)}

@@ -1,10 +1,10 @@
 import { useController, useFormContext } from 'react-hook-form';
 import { Card } from '../../ui/Card';
+import { FieldGroup } from '../../ui/FieldGroup';
 import { FormTextField } from '../../ui/FormTextField';
 import { ListRowContent } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { FieldGroup } from '../serverForm/ServerField';
 import type { RuleFormValues } from './ruleFormSchema';
 import { RULE_KINDS } from './ruleLabels';
 

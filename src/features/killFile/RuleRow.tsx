@@ -1,10 +1,10 @@
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { StyleSheet, View } from 'react-native';
 import type { KillFileRule } from '../../database/killFileRules';
-import { Avatar } from '../../ui/Avatar';
 import { joinDetails } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
+import { RowAvatar } from '../../ui/RowAvatar';
 import { showToast } from '../../ui/Toast';
 import { useRunAction } from '../errors/useRunAction';
 import { deleteRule, saveRule } from './killFileActions';
@@ -35,7 +35,7 @@ export function RuleRow({ rule, scopeLabel, onPress }: RuleRowProps) {
         title={rule.label}
         subtitle={joinDetails(name, scopeLabel)}
         maxLineCount={2}
-        leading={<Avatar shape="square" size={34} content={icon} tone={tone} />}
+        leading={<RowAvatar icon={icon} tone={tone} />}
         trailing={<View style={styles.buttonSpace} />}
         onPress={onPress}
       />

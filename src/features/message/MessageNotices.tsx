@@ -26,7 +26,7 @@ interface MessageNoticesProps {
   onChooseCharset(): void;
 }
 
-/** Says why the body may not look as expected, and offers the way out. */
+/** Says why the body may not look as expected, and offers the setting that changes it. */
 export function MessageNotices(props: MessageNoticesProps) {
   const { content, options, onChangeOptions, onChooseCharset } = props;
   const { layout, isRot13 } = options;

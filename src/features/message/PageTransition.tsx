@@ -6,7 +6,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { PAGING_TIMING } from '../../ui/useSwipeGesture';
+import { PAGING_TIMING } from '../../ui/pagingTiming';
 import type { Direction } from './readingOrder';
 
 const START_OFFSETS = { next: 96, previous: -96 };

@@ -1,4 +1,5 @@
 import type { ArticleHeader } from '../../database/headers';
+import { POSTER_KEYWORD } from '../../mime/conventions';
 import type { ArticleContent } from '../article/useArticleContent';
 
 export interface HeaderDetail {
@@ -24,7 +25,8 @@ export function listHeaderDetails(
   const otherGroups = newsgroups.filter((name) => name !== groupName);
   if (otherGroups.length > 0) details.push({ label: 'Also in', value: otherGroups.join(', ') });
   if (followupTo.length > 0 && !isSameGroupSet(followupTo, newsgroups)) {
-    const value = followupTo[0] === 'poster' ? 'The sender, by e-mail' : followupTo.join(', ');
+    const value =
+      followupTo[0] === POSTER_KEYWORD ? 'The sender, by e-mail' : followupTo.join(', ');
     details.push({ label: 'Follow-ups to', value });
   }
   if (replyTo?.fromAddress && replyTo.fromAddress.toLowerCase() !== fromAddress.toLowerCase()) {

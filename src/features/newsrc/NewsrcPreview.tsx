@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Server } from '../../database/servers';
 import { decodeText } from '../../mime/charset';
 import type { PlannedEntry } from '../../sync/newsrcEntries';
-import { Avatar, hashToTone } from '../../ui/Avatar';
+import { hashToTone } from '../../ui/Avatar';
 import { Card, RowCardItem } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { formatCount, formatNumber, joinDetails } from '../../ui/format';
 import { InlineAlert } from '../../ui/InlineAlert';
 import { List } from '../../ui/List';
 import { ListRowContent } from '../../ui/ListRow';
+import { AVATAR_DIVIDER_INSET, RowAvatar } from '../../ui/RowAvatar';
 import { SectionLabel } from '../../ui/Section';
 
 function EntryRow({ entry, charset }: { entry: PlannedEntry; charset: string }) {
@@ -26,7 +27,7 @@ function EntryRow({ entry, charset }: { entry: PlannedEntry; charset: string }) 
         readCount === 0 ? 'Nothing read' : `${formatNumber(readCount)} read`,
       )}
       maxLineCount={3}
-      leading={<Avatar shape="square" size={34} content={HashIcon} tone={hashToTone(name)} />}
+      leading={<RowAvatar icon={HashIcon} tone={hashToTone(name)} />}
       trailing={entry.isNewSubscription && <Chip label="New" tone="green" />}
     />
   );
@@ -71,7 +72,7 @@ export function NewsrcPreview({ server, fileName, entries, children }: NewsrcPre
         </View>
       }
       renderItem={({ item, index }) => (
-        <RowCardItem index={index} rowCount={entries.length} dividerInset={62}>
+        <RowCardItem index={index} rowCount={entries.length} dividerInset={AVATAR_DIVIDER_INSET}>
           <EntryRow entry={item} charset={server.defaultCharset} />
         </RowCardItem>
       )}

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
+import { FieldGroup } from '../../ui/FieldGroup';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useTheme } from '../../ui/theme';
 import { PLAIN_PORT, TLS_PORT } from './parseHostInput';
-import { FieldGroup, ServerField } from './ServerField';
+import { ServerField } from './ServerField';
 import type { ServerFormValues } from './serverFormSchema';
 
 function getDefaultPort(useTls: boolean): string {

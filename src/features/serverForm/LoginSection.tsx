@@ -3,10 +3,11 @@ import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Card } from '../../ui/Card';
+import { FieldGroup } from '../../ui/FieldGroup';
 import { IconButton } from '../../ui/IconButton';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { FieldGroup, ServerField } from './ServerField';
+import { ServerField } from './ServerField';
 import type { ServerFormValues } from './serverFormSchema';
 
 export function LoginSection({ hasStoredPassword }: { hasStoredPassword: boolean }) {

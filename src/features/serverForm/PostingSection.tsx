@@ -1,6 +1,7 @@
 import { Card } from '../../ui/Card';
+import { FieldGroup } from '../../ui/FieldGroup';
 import { Section } from '../../ui/Section';
-import { FieldGroup, ServerField } from './ServerField';
+import { ServerField } from './ServerField';
 
 export function PostingSection() {
   return (

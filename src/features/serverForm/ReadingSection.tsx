@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { RowCard } from '../../ui/Card';
+import { FieldGroup } from '../../ui/FieldGroup';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { getCharsetLabel } from '../charset/charsetChoices';
 import { CharsetSheet } from '../charset/CharsetSheet';
-import { FieldGroup, ServerField } from './ServerField';
+import { ServerField } from './ServerField';
 import type { ServerFormValues } from './serverFormSchema';
 
 export function ReadingSection() {

@@ -64,7 +64,7 @@ test('an edited port does not follow the TLS switch', async () => {
   expect(screen.getByLabelText('Port')).toHaveDisplayValue('443');
 });
 
-test('no password travels unencrypted without confirmation', async () => {
+test('no password is sent unencrypted without confirmation', async () => {
   const { fakeServer } = await renderSavedServerForm();
   await pressControl('switch', 'Use TLS');
 

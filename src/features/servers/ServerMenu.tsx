@@ -4,7 +4,7 @@ import { FileArrowDownIcon } from 'phosphor-react-native/src/icons/FileArrowDown
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { Server } from '../../database/servers';
-import { navigateBack } from '../../ui/ScreenHeader';
+import { navigateBack } from '../../ui/navigateBack';
 import { SheetMenu } from '../../ui/SheetMenu';
 import { showToast } from '../../ui/Toast';
 import { useRunAction } from '../errors/useRunAction';

@@ -42,7 +42,7 @@ test('returning to the app refreshes stale groups', async () => {
   expect(screen.getByRole('button', { name: /^Example News.*1 unread$/ })).toBeOnTheScreen();
 });
 
-test('returning to the app does not retry a failed login', async () => {
+test('returning to the app does not retry rejected credentials', async () => {
   const context = await createServerContext({ ...TEST_CREDENTIALS, requiresLogin: true });
   await context.subscribeGroup(DEFAULT_GROUP);
   await renderApp(context);

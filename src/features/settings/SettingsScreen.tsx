@@ -3,23 +3,19 @@ import { HardDrivesIcon } from 'phosphor-react-native/src/icons/HardDrives';
 import { ScrollIcon } from 'phosphor-react-native/src/icons/Scroll';
 import { SpeakerSlashIcon } from 'phosphor-react-native/src/icons/SpeakerSlash';
 import appConfig from '../../../app.json';
-import { Avatar } from '../../ui/Avatar';
 import { BobbinMark } from '../../ui/BobbinMark';
 import { RowCard } from '../../ui/Card';
-import type { IconComponent } from '../../ui/Icon';
 import { ListRow, ListRowContent } from '../../ui/ListRow';
+import { AVATAR_DIVIDER_INSET, RowAvatar } from '../../ui/RowAvatar';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import type { Tone } from '../../ui/tokens';
 import { openKillFileRules } from '../shell/routes';
 import { describeRetention } from '../storage/retentionChoices';
 import { ReadingCard } from './ReadingCard';
 import { SectionNote, SectionScrollView } from './SectionScrollView';
 import { useSetting } from './useSetting';
-
-const DIVIDER_INSET = 62;
 
 const APPEARANCE_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -38,10 +34,6 @@ const DOWNLOAD_NOTES = {
   wifi: 'Unread messages are downloaded after each refresh on Wi-Fi.',
   always: 'Unread messages are downloaded after each refresh, on mobile data too.',
 };
-
-function RowIcon({ icon, tone }: { icon: IconComponent; tone: Tone }) {
-  return <Avatar shape="square" size={34} content={icon} tone={tone} />;
-}
 
 export function SettingsScreen() {
   const [appearance, setAppearance] = useSetting('appearance');
@@ -72,32 +64,32 @@ export function SettingsScreen() {
           <SectionNote>{DOWNLOAD_NOTES[downloadMode]}</SectionNote>
         </Section>
         <Section label="Messages">
-          <RowCard dividerInset={DIVIDER_INSET}>
+          <RowCard dividerInset={AVATAR_DIVIDER_INSET}>
             <ListRow
               title="Mute rules"
               subtitle="Hide senders, subjects and threads"
-              leading={<RowIcon icon={SpeakerSlashIcon} tone="amber" />}
+              leading={<RowAvatar icon={SpeakerSlashIcon} tone="amber" />}
               onPress={openKillFileRules}
             />
             <ListRow
               title="Storage"
               subtitle={describeRetention(retentionDays)}
-              leading={<RowIcon icon={HardDrivesIcon} tone="blue" />}
+              leading={<RowAvatar icon={HardDrivesIcon} tone="blue" />}
               onPress={() => router.push('/storage')}
             />
           </RowCard>
         </Section>
         <Section label="About">
-          <RowCard dividerInset={DIVIDER_INSET}>
+          <RowCard dividerInset={AVATAR_DIVIDER_INSET}>
             <ListRowContent
               title={appConfig.expo.name}
               subtitle={`Version ${appConfig.expo.version}`}
-              leading={<RowIcon icon={BobbinMark} tone="violet" />}
+              leading={<RowAvatar icon={BobbinMark} tone="violet" />}
             />
             <ListRow
               title="Licences"
               subtitle="Open-source software and fonts"
-              leading={<RowIcon icon={ScrollIcon} tone="green" />}
+              leading={<RowAvatar icon={ScrollIcon} tone="green" />}
               onPress={() => router.push('/licences')}
             />
           </RowCard>

@@ -1,11 +1,8 @@
 import { DatabaseIcon } from 'phosphor-react-native/src/icons/Database';
-import { ScrollView } from 'react-native';
 import type { Failure } from '../../primitives/AppError';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
 import { describeFailure } from '../errors/describeFailure';
+import { AppFailureScreen } from './AppFailureScreen';
 
 const UNREADABLE_DATABASE = {
   title: 'Bobbin cannot open its data',
@@ -16,13 +13,8 @@ export function StartupFailureScreen({ failure, onRetry }: { failure: Failure; o
   const { title, message } =
     failure.code === 'unknown' ? UNREADABLE_DATABASE : describeFailure(failure);
   return (
-    <Screen>
-      <ScreenHeader variant="tab" title="Bobbin" />
-      <ScrollView>
-        <EmptyState icon={DatabaseIcon} tone="red" title={title} message={message}>
-          <Button label="Try again" onPress={onRetry} />
-        </EmptyState>
-      </ScrollView>
-    </Screen>
+    <AppFailureScreen icon={DatabaseIcon} title={title} message={message}>
+      <Button label="Try again" onPress={onRetry} />
+    </AppFailureScreen>
   );
 }

@@ -22,6 +22,10 @@ export function getMessageHref(headerId: number, view?: Partial<ListView>) {
   return { pathname: '/message/[headerId]', params: { headerId, ...view } };
 }
 
+export function openMessage(headerId: number): void {
+  router.push(getMessageHref(headerId));
+}
+
 export function openCompose(
   params: { subscriptionId: number } | { parentHeaderId: number } | { draftId: string },
 ): void {

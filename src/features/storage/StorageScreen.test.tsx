@@ -33,7 +33,7 @@ test('shows the size of the files', async () => {
   expect(screen.getByText('3 KB')).toBeOnTheScreen();
 });
 
-test('choosing an age says how many messages would be removed', async () => {
+test('choosing an age says how many articles would be removed', async () => {
   await renderApp(await createStorageContext(), '/storage');
 
   await pressControl('radio', 'Older than 1 month');
@@ -65,7 +65,7 @@ test.each([
   expect(screen.getAllByText(/^Subject (old|recent)/)).toHaveLength(expectedCount);
 });
 
-test('a refresh does not remove the message that is open', async () => {
+test('a refresh does not remove the article that is open', async () => {
   const context = await createStorageContext({ retentionDays: 30 });
   await renderApp(context);
   for (const name of [/^Example News/, /^example\.test/, /^Subject old/]) await pressButton(name);

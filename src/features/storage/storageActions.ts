@@ -45,7 +45,7 @@ export function changeRetention(retentionDays: number): AppThunk<number> {
   };
 }
 
-/** Skips a group that has a message open: opening it made it read, and so removable. */
+/** Skips a group that has an article open: opening it made it read, and so removable. */
 export function applyRetentionAfterRefresh(serverId: string, subscriptionIds: number[]): AppThunk {
   return async (dispatch, getState, { database }) => {
     const openHeaderIds = headersApi.util.selectCachedArgsForQuery(getState(), 'getHeader');

@@ -50,7 +50,7 @@ export function FlatHeaderList({
 }: ArticleListProps<HeaderScope>) {
   const { data, error, hasNextPage, fetchNextPage } = useListHeadersInfiniteQuery(scope);
   const search = scope.kind === 'search' ? scope : undefined;
-  // A header that has just lost its star is patched in the cache, not removed from it.
+  // A header that is no longer a favourite is patched in the cache, not removed from it.
   const headers = data?.pages
     .flat()
     .filter((header) => scope.kind !== 'favourites' || header.isFavourite);

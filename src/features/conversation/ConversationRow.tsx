@@ -13,16 +13,16 @@ import { FailureAlert } from '../errors/FailureAlert';
 import { getSenderLabel, getSubjectLabel } from '../headers/headerLabels';
 import { isSubjectChanged } from '../threads/createThreadItems';
 import { IndentGuides, MAX_INDENT_LEVEL } from '../threads/IndentGuides';
-import { PostBody } from './PostBody';
-import { PostByline } from './PostByline';
+import { ArticleBodyView } from './ArticleBodyView';
+import { ArticleByline } from './ArticleByline';
 
-/** A post that leaves the viewport sooner was scrolled past, not seen. */
+/** An article that leaves the viewport sooner was scrolled past, not seen. */
 export const MIN_VIEW_TIME_MS = 600;
 /** Four levels of indentation at 320 points, five at 390 and six at 430. */
 const SCREEN_WIDTH_PER_INDENT_LEVEL = 70;
 const MISSING_BODY_FAILURE: Failure = { code: 'noSuchArticle', detail: '' };
 
-interface PostProps {
+interface ConversationRowProps {
   header: ArticleHeader;
   parentHeader?: ArticleHeader;
   isNew: boolean;
@@ -37,14 +37,14 @@ interface PostProps {
   onRetry(): void;
 }
 
-function PostContent({
+function RowContent({
   header,
   isViewable,
   articleError,
   hasFetchFailed,
   onSeen,
   onRetry,
-}: PostProps) {
+}: ConversationRowProps) {
   const { content: storedContent, error: readError } = useArticleContent(header, {
     skip: header.bodyState !== 'loaded',
   });
@@ -68,7 +68,7 @@ function PostContent({
   }, [header, isViewable, isLoading, onSeen]);
 
   if (isLoading) return <SkeletonLines label="Loading message" lineCount={3} />;
-  if (content) return <PostBody header={header} content={content} />;
+  if (content) return <ArticleBodyView header={header} content={content} />;
   if (failure) return <FailureAlert failure={failure} onRetry={onRetry} />;
   return (
     <Text variant="secondary" color="muted">
@@ -77,16 +77,16 @@ function PostContent({
   );
 }
 
-export const Post = memo(function Post(props: PostProps) {
+export const ConversationRow = memo(function ConversationRow(props: ConversationRowProps) {
   const { header, parentHeader, isNew, onOpenMenu } = props;
   const { width } = useWindowDimensions();
   const maxIndentLevel = Math.min(
     Math.floor(width / SCREEN_WIDTH_PER_INDENT_LEVEL),
     MAX_INDENT_LEVEL,
   );
-  const post = (
+  const article = (
     <>
-      <PostByline header={header} isNew={isNew} onOpenMenu={onOpenMenu} />
+      <ArticleByline header={header} isNew={isNew} onOpenMenu={onOpenMenu} />
       {parentHeader && (parentHeader.isFiltered || header.depth > maxIndentLevel) && (
         <Text variant="metadata" color="muted" numberOfLines={1}>
           {`In reply to ${parentHeader.isFiltered ? 'a muted message' : getSenderLabel(parentHeader)}`}
@@ -97,27 +97,27 @@ export const Post = memo(function Post(props: PostProps) {
           {getSubjectLabel(header)}
         </Text>
       )}
-      {/* The key discards the state of the previous post when the list recycles the row. */}
-      <PostContent key={header.id} {...props} />
+      {/* The key discards the state of the previous article when the list recycles the row. */}
+      <RowContent key={header.id} {...props} />
     </>
   );
   if (header.depth === 0) {
     return (
       <View testID="post">
-        <Card style={styles.rootPost}>{post}</Card>
+        <Card style={styles.rootArticle}>{article}</Card>
       </View>
     );
   }
   return (
     <View testID="post" style={styles.replyRow}>
       <IndentGuides depth={Math.min(header.depth, maxIndentLevel)} />
-      <View style={styles.reply}>{post}</View>
+      <View style={styles.reply}>{article}</View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  rootPost: {
+  rootArticle: {
     gap: 2,
     marginBottom: 4,
     paddingTop: 8,

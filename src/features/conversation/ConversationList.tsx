@@ -10,14 +10,14 @@ import { List } from '../../ui/List';
 import { BottomBarHeightContext, Toolbar } from '../../ui/Screen';
 import { GUTTER, radii } from '../../ui/tokens';
 import { FailureAlert } from '../errors/FailureAlert';
-import { Post } from './Post';
-import { PostMenu } from './PostMenu';
+import { ConversationRow } from './ConversationRow';
+import { ArticleMenu } from './ArticleMenu';
 import { useReadTracking } from './useReadTracking';
 import { useScrollTarget } from './useScrollTarget';
 import { getInitialIndex, useThreadBodies, type ThreadKey } from './useThreadBodies';
 
 const NEXT_UNREAD_CLEARANCE = 56;
-/** A post is viewable when it is wholly visible or fills this much of the list. */
+/** An article is viewable when it is wholly visible or fills this much of the list. */
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 30, minimumViewTime: 0 };
 
 /** Searches after the viewable rows, then before them. Returns -1 when there is none. */
@@ -29,15 +29,15 @@ function findNextUnreadIndex(headers: ArticleHeader[], viewableIndices: number[]
   return headers.findIndex(({ isRead }, index) => !isRead && index < firstViewableIndex);
 }
 
-interface PostListProps {
+interface ConversationListProps {
   thread: ThreadKey;
-  /** The posts to show, in display order. */
+  /** The articles to show, in display order. */
   headers: ArticleHeader[];
   /** Every header of the thread, including the filtered ones. */
   threadHeaders: ArticleHeader[];
 }
 
-export function PostList({ thread, headers, threadHeaders }: PostListProps) {
+export function ConversationList({ thread, headers, threadHeaders }: ConversationListProps) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [initialIndex] = useState(() => getInitialIndex(headers));
@@ -83,7 +83,7 @@ export function PostList({ thread, headers, threadHeaders }: PostListProps) {
           onContentSizeChange={realignTarget}
           onTouchStart={clearTarget}
           renderItem={({ item: header, index }) => (
-            <Post
+            <ConversationRow
               header={header}
               parentHeader={headersById.get(header.parentId)}
               isNew={!header.isRead || markedIds.has(header.id)}
@@ -107,7 +107,7 @@ export function PostList({ thread, headers, threadHeaders }: PostListProps) {
           />
         </View>
       )}
-      {menuHeader && <PostMenu header={menuHeader} onClose={() => setMenuHeaderId(null)} />}
+      {menuHeader && <ArticleMenu header={menuHeader} onClose={() => setMenuHeaderId(null)} />}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import type { ArticleHeader } from '../../database/headers';
 import { Button } from '../../ui/Button';
@@ -10,10 +9,16 @@ import { useOpenLink } from '../article/useOpenLink';
 import { BodyBlockView } from '../articleBody/BodyBlockView';
 import { BLOCK_GAP } from '../articleBody/QuoteBars';
 import { useBodyBlocks } from '../articleBody/useBodyBlocks';
-import { getMessageHref } from '../shell/routes';
+import { openMessage } from '../shell/routes';
 import { getVisibleBlocks } from './getVisibleBlocks';
 
-export function PostBody({ header, content }: { header: ArticleHeader; content: ArticleContent }) {
+export function ArticleBodyView({
+  header,
+  content,
+}: {
+  header: ArticleHeader;
+  content: ArticleContent;
+}) {
   const { blocks, toggleQuote } = useBodyBlocks(content.text, { mode: 'conversation' });
   const openLink = useOpenLink(header.serverId);
   const { visibleBlocks, remainingLineCount } = getVisibleBlocks(blocks);
@@ -40,7 +45,7 @@ export function PostBody({ header, content }: { header: ArticleHeader; content: 
         <Button
           label={`Read ${formatCount(remainingLineCount, 'more line')}`}
           variant="secondary"
-          onPress={() => router.push(getMessageHref(header.id))}
+          onPress={() => openMessage(header.id)}
         />
       )}
       <AttachmentList attachments={content.attachments} />

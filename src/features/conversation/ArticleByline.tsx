@@ -9,13 +9,13 @@ import { getSenderLabel } from '../headers/headerLabels';
 import { HeaderMarks } from '../headers/HeaderMarks';
 import { SenderAvatar } from '../headers/SenderAvatar';
 
-interface PostBylineProps {
+interface ArticleBylineProps {
   header: ArticleHeader;
   isNew: boolean;
   onOpenMenu(headerId: number): void;
 }
 
-export function PostByline({ header, isNew, onOpenMenu }: PostBylineProps) {
+export function ArticleByline({ header, isNew, onOpenMenu }: ArticleBylineProps) {
   const senderLabel = getSenderLabel(header);
   return (
     <View style={styles.byline}>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { ArrowBendUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowBendUpLeft';
 import { ArticleIcon } from 'phosphor-react-native/src/icons/Article';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
@@ -11,9 +10,9 @@ import { changeReadState, toggleFavourite } from '../headers/headerActions';
 import { getSenderLabel } from '../headers/headerLabels';
 import { useKillFileMenuItems } from '../killFile/useKillFileMenuItems';
 import { useGetServerQuery } from '../servers/serversApi';
-import { getMessageHref, openCompose } from '../shell/routes';
+import { openCompose, openMessage } from '../shell/routes';
 
-export function PostMenu({ header, onClose }: { header: ArticleHeader; onClose(): void }) {
+export function ArticleMenu({ header, onClose }: { header: ArticleHeader; onClose(): void }) {
   const runAction = useRunAction();
   const killFileItems = useKillFileMenuItems(header, ['sender']);
   const { data: server } = useGetServerQuery(header.serverId);
@@ -45,7 +44,7 @@ export function PostMenu({ header, onClose }: { header: ArticleHeader; onClose()
         {
           label: 'Open message',
           icon: ArticleIcon,
-          onPress: () => router.push(getMessageHref(id)),
+          onPress: () => openMessage(id),
         },
         ...killFileItems,
       ]}
