@@ -1,3 +1,4 @@
+import { MEGABYTE } from '../primitives/limits';
 import type { Sql, StoredRow } from './Database';
 import { queryHeaders } from './headers';
 import { queryNumber } from './statements';
@@ -19,7 +20,7 @@ export interface SentDraft {
 }
 
 const MAX_PREFETCH_COUNT = 200;
-const MAX_PREFETCH_ARTICLE_BYTES = 1024 * 1024;
+const MAX_PREFETCH_ARTICLE_BYTES = 1 * MEGABYTE;
 
 /** A header's parent is its nearest cached ancestor, so only References proves a direct reply. */
 const IS_DIRECT_REPLY = 'substr(reply.reference_ids, -length(own.message_id)) = own.message_id';

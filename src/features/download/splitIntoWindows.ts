@@ -1,5 +1,7 @@
+import { MEGABYTE } from '../../primitives/limits';
+
 export const MAX_WINDOW_ARTICLE_COUNT = 250;
-export const MAX_WINDOW_BYTES = 2 * 1024 * 1024;
+export const MAX_WINDOW_BYTES = 2 * MEGABYTE;
 
 /**
  * A window holds the bodies that one round trip requests. The limits bound the data in memory, and

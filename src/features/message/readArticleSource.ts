@@ -2,9 +2,10 @@ import { findBody, type ArticleKey } from '../../database/bodies';
 import type { Sql } from '../../database/Database';
 import { decodeText } from '../../mime/charset';
 import { convertToByteString } from '../../primitives/byteString';
+import { MEGABYTE } from '../../primitives/limits';
 import { formatByteCount } from '../../ui/format';
 
-const MAX_SOURCE_BYTES = 1024 * 1024;
+const MAX_SOURCE_BYTES = 1 * MEGABYTE;
 
 export interface SourceRequest extends ArticleKey {
   charset: string;
