@@ -1,14 +1,10 @@
+import { countColumns } from '../primitives/countColumns';
+
 export const WRAP_COLUMN_COUNT = 72;
 
-// Hangul, CJK and full-width forms take two columns. So does a surrogate pair, by its length.
-const WIDE_CHARACTERS = /[\u2e80-\ua4cf\uac00-\ud7a3\uf900-\ufaff\uff01-\uff60]/g;
 // Chinese and Japanese have no spaces: a line may break before a kana or an ideograph.
 const BEFORE_KANA_OR_IDEOGRAPH = /(?=[\u3041-\u3096\u30a1-\u30fa\u3400-\u9fff])/;
 const QUOTATION_OR_CODE = /^(?:>|\t| {4})/;
-
-export function countColumns(text: string): number {
-  return text.length + (text.match(WIDE_CHARACTERS)?.length ?? 0);
-}
 
 /** Splits `line` wherever it may break. Each segment keeps the spaces that precede it. */
 function splitIntoSegments(line: string): string[] {
