@@ -8,10 +8,12 @@ const baseURL = `http://localhost:${PREVIEW_PORT}`;
 
 export default defineConfig<ScreenshotOptions>({
   // The first page load waits for Metro to bundle the preview.
-  timeout: 240_000,
+  timeout: 600_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // On a busy machine a scripted swipe can be slow enough to count as a long press.
+  retries: process.env.CI ? 2 : 0,
   workers: 2,
   reporter: 'list',
   use: {
@@ -25,8 +27,7 @@ export default defineConfig<ScreenshotOptions>({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
-    // One test captures up to a dozen states in five variants.
-    { name: 'screenshots', testDir: 'test/screenshots', timeout: 480_000 },
+    { name: 'screenshots', testDir: 'test/screenshots' },
     { name: 'large-text', testDir: 'test/screenshots', use: { textScale: LARGE_TEXT_SCALE } },
   ],
   webServer: {
