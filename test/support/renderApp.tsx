@@ -7,6 +7,9 @@ import { AdaptersContext } from '../../src/adapters/AdaptersContext';
 import type { Adapters } from '../../src/adapters/types';
 import type { ServerContext } from './testContext';
 
+// renderRouter switches to fake timers, whose clearTimeout cannot cancel an earlier real timer.
+jest.useFakeTimers();
+
 // Each round lets one render start its queries and receive their results.
 const FLUSH_ROUND_COUNT = 8;
 const FRAME_MS = 20;
