@@ -57,3 +57,21 @@ test('rejects when a step after the first row fails', async () => {
 
   await expect(result).rejects.toMatchObject({ message: 'malformed JSON' });
 });
+
+test('prepares a repeated statement once and binds its new parameters', async () => {
+  const connection = await openTestConnection();
+  const prepareAsync = jest.spyOn(fakeSqliteModule.NativeDatabase.prototype, 'prepareAsync');
+
+  await connection.queryRows('SELECT ? AS number', [1]);
+  const rows = await connection.queryRows('SELECT ? AS number', [2]);
+
+  expect(rows).toEqual([{ number: 2 }]);
+  expect(prepareAsync).toHaveBeenCalledTimes(1);
+});
+
+test('runs a statement again after it has failed', async () => {
+  const connection = await openTestConnection();
+  await connection.queryRows('SELECT json(?) AS text', ['[']).catch(() => undefined);
+
+  expect(await connection.queryRows('SELECT json(?) AS text', ['[]'])).toEqual([{ text: '[]' }]);
+});
