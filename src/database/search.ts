@@ -1,5 +1,5 @@
+import type { DecodeOptions } from '../mime/decodeArticle';
 import type { NumberRange } from '../primitives/numberRange';
-import type { ArticleKey } from './bodies';
 import type { Sql } from './Database';
 import { JSON_LIST, runWithRows } from './statements';
 
@@ -56,12 +56,18 @@ const BODY_HEADERS = `bodies CROSS JOIN headers USING (message_id)
   CROSS JOIN subscriptions
     ON subscriptions.id = subscription_id AND subscriptions.server_id = bodies.server_id`;
 
-/** Pairs each body with one group that carries it, preferring a group with a charset override. */
-export function listBodyLocators(sql: Sql, bodyIds: number[]) {
-  // With max(), SQLite takes the other columns from the row that holds the maximum.
-  return sql.runQuery<ArticleKey & { bodyId: number; subscriptionId: number }>(
-    `SELECT bodies.id AS bodyId, bodies.server_id AS serverId, message_id AS messageId,
-       subscription_id AS subscriptionId, max(charset_override IS NOT NULL)
+/** A stored body with the charset settings that decode it. */
+export interface EncodedBody extends DecodeOptions {
+  bodyId: number;
+  rawBytes: Uint8Array;
+}
+
+/** Takes the charset from one group that carries the body, preferring one with an override. */
+export function listEncodedBodies(sql: Sql, bodyIds: number[]): Promise<EncodedBody[]> {
+  return sql.runQuery(
+    `SELECT bodies.id AS bodyId, raw_bytes AS rawBytes, forced_charset AS forcedCharset,
+       max(charset_override) AS charsetOverride,
+       (SELECT default_charset FROM servers WHERE id = bodies.server_id) AS defaultCharset
      FROM ${BODY_HEADERS} WHERE bodies.id IN ${JSON_LIST} GROUP BY bodies.id`,
     [JSON.stringify(bodyIds)],
   );

@@ -1,17 +1,17 @@
-import type { Database, Sql } from '../database/Database';
-import { insertBodyTexts, listBodyLocators } from '../database/search';
+import type { Database } from '../database/Database';
+import { insertBodyTexts, listEncodedBodies, type EncodedBody } from '../database/search';
+import { decodeArticle } from '../mime/decodeArticle';
 import { getPlainText } from '../mime/getPlainText';
 import { collapseWhitespace } from '../primitives/collapseWhitespace';
 import { normalizeSearchText } from '../primitives/normalizeSearchText';
 import { splitIntoBatches } from '../primitives/splitIntoBatches';
-import { readArticle, type ArticleLocator } from './readArticle';
 
 const MAX_TRANSACTION_BODY_COUNT = 20;
 
-async function readSearchText(sql: Sql, locator: ArticleLocator): Promise<string> {
+function createSearchText(body: EncodedBody): string {
   try {
-    const result = await readArticle(sql, locator);
-    return result ? collapseWhitespace(normalizeSearchText(getPlainText(result.article))) : '';
+    const text = getPlainText(decodeArticle(body.rawBytes, body));
+    return collapseWhitespace(normalizeSearchText(text));
   } catch {
     // An undecodable body matches nothing. Its empty text keeps later searches from retrying it.
     return '';
@@ -24,11 +24,11 @@ export async function cacheBodyTexts(database: Database, bodyIds: number[], sign
     if (signal?.aborted) return;
     // The transaction keeps a charset change from falling between decoding and storing.
     await database.runTransaction(async (sql) => {
-      const rows: [number, string][] = [];
-      for (const locator of await listBodyLocators(sql, batchIds)) {
-        rows.push([locator.bodyId, await readSearchText(sql, locator)]);
-      }
-      await insertBodyTexts(sql, rows);
+      const bodies = await listEncodedBodies(sql, batchIds);
+      await insertBodyTexts(
+        sql,
+        bodies.map((body) => [body.bodyId, createSearchText(body)]),
+      );
     });
   }
 }
