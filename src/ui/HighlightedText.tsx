@@ -1,10 +1,10 @@
 import { Text as NativeText } from 'react-native';
 import { findSearchMatch } from '../primitives/findSearchMatch';
+import { insertBreaksAfterDots } from './dottedName';
 import { Text, type TextProps } from './Text';
 import { createStyles, useTheme } from './theme';
 import { fontFamilies } from './tokens';
 
-const ZERO_WIDTH_SPACE = '\u200b';
 // At a regular text size, a name up to this length fits on one line and is left unchanged.
 const MAX_SINGLE_LINE_LENGTH = 22;
 
@@ -22,8 +22,7 @@ export function HighlightedText(props: HighlightedTextProps) {
   const { isLargeText } = useTheme();
   const needsBreaks = wrapsAtDots && (isLargeText || text.length > MAX_SINGLE_LINE_LENGTH);
   const match = findSearchMatch(text, searchText);
-  const formatPart = (part: string) =>
-    needsBreaks ? part.replaceAll('.', `.${ZERO_WIDTH_SPACE}`) : part;
+  const formatPart = (part: string) => (needsBreaks ? insertBreaksAfterDots(part) : part);
   if (!match) return <Text {...textProps}>{formatPart(text)}</Text>;
   const { startIndex, endIndex } = match;
   return (
