@@ -86,3 +86,20 @@ test('removing old read messages gives their space back', async ({ app, fakeServ
     .poll(() => getUsedKilobytes(app))
     .toBeLessThanOrEqual(initialKilobytes - LARGE_BODY_KILOBYTES);
 });
+
+test('rows keep their height when the phone goes offline', async ({ app }) => {
+  await app.launchApp();
+  await app.tapButtons(/^Example News/, /^sci\.astro\.amateur/, 'Expand thread, 5 replies');
+  const rows = app.getButton(/Jupiter through/);
+  const listHeights = () => rows.evaluateAll((elements) => elements.map((row) => row.clientHeight));
+  await expect(rows).toHaveCount(6);
+  const expectedHeights = await listHeights();
+
+  await app.setOffline(true);
+  await app
+    .getButton(/level 1 · Not downloaded$/)
+    .first()
+    .waitFor();
+
+  expect(await listHeights()).toEqual(expectedHeights);
+});

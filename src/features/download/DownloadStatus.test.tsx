@@ -90,12 +90,12 @@ test('the download continues after the screen is left', async () => {
 test.each([
   [true, 2],
   [false, 0],
-])('with isOffline %s, %d rows say "Not downloaded"', async (isOffline, expectedCount) => {
+])('with isOffline %s, %d rows are labelled "Not downloaded"', async (isOffline, expectedCount) => {
   const context = await createGroupContext(createRootArticles(3));
   await fetchBodies(context.services, context.server.id, ['<a1@example.org>'], { role: 'bulk' });
   context.adapters.network.setState({ isOffline });
 
   await renderThreadList(context);
 
-  expect(screen.queryAllByText('Not downloaded')).toHaveLength(expectedCount);
+  expect(screen.queryAllByRole('button', { name: /Not downloaded$/ })).toHaveLength(expectedCount);
 });

@@ -2,8 +2,9 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { memo } from 'react';
 import type { ArticleHeader } from '../../database/headers';
 import { joinDetails } from '../../ui/format';
+import { UNAVAILABLE_LABEL, useIsUnavailable } from '../download/useIsUnavailable';
 import { describeHeader } from '../headers/headerLabels';
-import { HeaderMarks, NotDownloadedNote } from '../headers/HeaderMarks';
+import { HeaderMarks } from '../headers/HeaderMarks';
 import { openMessage } from '../shell/routes';
 import { ExcerptCard } from './ExcerptCard';
 import { useGetExcerptQuery } from './inboxApi';
@@ -19,6 +20,7 @@ interface ArticleCardProps {
 /** A cached article with the excerpt of its body, when that is stored. */
 export const ArticleCard = memo(function ArticleCard({ header, searchText }: ArticleCardProps) {
   const { serverId, subscriptionId, messageId, bodyState } = header;
+  const isUnavailable = useIsUnavailable(header);
   const { currentData: excerpt, isFetching } = useGetExcerptQuery(
     bodyState === 'loaded' ? { serverId, subscriptionId, messageId, searchText } : skipToken,
   );
@@ -27,9 +29,18 @@ export const ArticleCard = memo(function ArticleCard({ header, searchText }: Art
       article={header}
       excerpt={excerpt ?? (isFetching ? PLACEHOLDER_EXCERPT : '')}
       searchText={searchText}
-      label={joinDetails(describeHeader(header), header.groupName)}
-      marks={<HeaderMarks isOwn={header.isOwn} isFavourite={header.isFavourite} />}
-      note={<NotDownloadedNote bodyState={bodyState} />}
+      label={joinDetails(
+        describeHeader(header),
+        header.groupName,
+        isUnavailable && UNAVAILABLE_LABEL,
+      )}
+      marks={
+        <HeaderMarks
+          isOwn={header.isOwn}
+          isFavourite={header.isFavourite}
+          isUnavailable={isUnavailable}
+        />
+      }
       onPress={() => openMessage(header.id)}
     />
   );

@@ -3,9 +3,11 @@ import { StyleSheet } from 'react-native';
 import type { HeaderScope, SearchField } from '../../database/headerLists';
 import type { ArticleHeader } from '../../database/headers';
 import { Card } from '../../ui/Card';
+import { joinDetails } from '../../ui/format';
 import { List } from '../../ui/List';
 import { CARD_GAP } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { UNAVAILABLE_LABEL, useIsUnavailable } from '../download/useIsUnavailable';
 import { FailureState } from '../errors/FailureState';
 import { describeHeader } from '../headers/headerLabels';
 import { UnreadDot } from '../headers/HeaderMarks';
@@ -21,10 +23,11 @@ interface HeaderRowProps {
 }
 
 const HeaderRow = memo(function HeaderRow({ header, onOpen, ...search }: HeaderRowProps) {
+  const isUnavailable = useIsUnavailable(header);
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={describeHeader(header)}
+        aria-label={joinDetails(describeHeader(header), isUnavailable && UNAVAILABLE_LABEL)}
         feedback="highlight"
         onPress={() => onOpen(header.id)}
       >
@@ -32,6 +35,7 @@ const HeaderRow = memo(function HeaderRow({ header, onOpen, ...search }: HeaderR
           header={header}
           isUnread={!header.isRead}
           isFavourite={header.isFavourite}
+          isUnavailable={isUnavailable}
           badge={<UnreadDot isRead={header.isRead} />}
           {...search}
         />

@@ -11,13 +11,14 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { GUTTER } from '../../ui/tokens';
 import { getSenderLabel, getSubjectLabel } from '../headers/headerLabels';
-import { HeaderMarks, NotDownloadedNote } from '../headers/HeaderMarks';
+import { HeaderMarks } from '../headers/HeaderMarks';
 import { SenderAvatar } from '../headers/SenderAvatar';
 
 interface HeaderSummaryProps {
   header: ArticleHeader;
   isUnread: boolean;
   isFavourite: boolean;
+  isUnavailable: boolean;
   isWatched?: boolean;
   /** For a list that spans several groups. */
   showsGroupName?: boolean;
@@ -57,7 +58,6 @@ export function HeaderSummary(props: HeaderSummaryProps) {
           {badge}
         </View>
       </View>
-      <NotDownloadedNote bodyState={header.bodyState} />
       <View style={styles.senderLine}>
         <SenderAvatar sender={header} size={22} />
         <View style={isDateBelow ? styles.stackedSender : styles.sender}>
@@ -73,7 +73,11 @@ export function HeaderSummary(props: HeaderSummaryProps) {
             {isDateBelow ? date : `· ${date}`}
           </Text>
         </View>
-        <HeaderMarks isOwn={header.isOwn} isFavourite={isFavourite} />
+        <HeaderMarks
+          isOwn={header.isOwn}
+          isFavourite={isFavourite}
+          isUnavailable={props.isUnavailable}
+        />
         {header.isFiltered && (
           <Icon icon={SpeakerSlashIcon} size={14} color="muted" weight="fill" />
         )}

@@ -9,8 +9,9 @@ import { SwipeRow } from '../../ui/SwipeRow';
 import { CONTROL_MAX_SCALE, Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { CARD_GAP, GUTTER, MIN_TOUCH_SIZE } from '../../ui/tokens';
+import { UNAVAILABLE_LABEL, useIsUnavailable } from '../download/useIsUnavailable';
 import { describeHeader, getSenderLabel, getSubjectLabel } from '../headers/headerLabels';
-import { HeaderMarks, NotDownloadedNote, UnreadDot } from '../headers/HeaderMarks';
+import { HeaderMarks, UnreadDot } from '../headers/HeaderMarks';
 import { SenderAvatar } from '../headers/SenderAvatar';
 import { IndentGuides, MAX_INDENT_LEVEL } from './IndentGuides';
 import { useReplyActions, type RowHandlers } from './rowActions';
@@ -35,6 +36,7 @@ export const ReplyRow = memo(function ReplyRow({
   const { id, rootId, depth, isRead } = header;
   const { isLargeText } = useTheme();
   const menuActions = useReplyActions(header);
+  const isUnavailable = useIsUnavailable(header);
   const handleSwipe = useCallback(() => onSwipe(rootId), [onSwipe, rootId]);
   const date = (
     <Text variant="metadata" color="muted" style={styles.date}>
@@ -46,7 +48,11 @@ export const ReplyRow = memo(function ReplyRow({
       <Divider />
       <SwipeRow testId={`swipe-row-${id}`} icon={CaretUpIcon} onSwipe={handleSwipe}>
         <RowButton
-          label={joinDetails(describeHeader(header), `level ${depth}`)}
+          label={joinDetails(
+            describeHeader(header),
+            `level ${depth}`,
+            isUnavailable && UNAVAILABLE_LABEL,
+          )}
           actions={[{ label: 'Collapse thread', onPress: () => onToggle(rootId) }, ...menuActions]}
           onPress={() => onOpen(id)}
           onLongPress={() => onOpenMenu(id)}
@@ -71,7 +77,11 @@ export const ReplyRow = memo(function ReplyRow({
                   maxScale={CONTROL_MAX_SCALE}
                 >{`+${depth - MAX_INDENT_LEVEL}`}</Text>
               )}
-              <HeaderMarks isOwn={header.isOwn} isFavourite={header.isFavourite} />
+              <HeaderMarks
+                isOwn={header.isOwn}
+                isFavourite={header.isFavourite}
+                isUnavailable={isUnavailable}
+              />
             </View>
             {isLargeText && date}
             {hasNewSubject && (
@@ -89,7 +99,6 @@ export const ReplyRow = memo(function ReplyRow({
                 Reply to a muted message
               </Text>
             )}
-            <NotDownloadedNote bodyState={header.bodyState} />
           </View>
           {!isLargeText && date}
           <UnreadDot isRead={isRead} />

@@ -11,6 +11,7 @@ import { formatCount, formatNumber, joinDetails } from '../../ui/format';
 import { RowButton } from '../../ui/RowButton';
 import { SwipeRow } from '../../ui/SwipeRow';
 import { CARD_GAP, radii } from '../../ui/tokens';
+import { UNAVAILABLE_LABEL, useIsUnavailable } from '../download/useIsUnavailable';
 import { describeHeader } from '../headers/headerLabels';
 import { HeaderSummary } from './HeaderSummary';
 import { useThreadActions, type RowHandlers } from './rowActions';
@@ -36,6 +37,7 @@ export const ThreadRow = memo(function ThreadRow({
 }: ThreadRowProps) {
   const { header, rootId, replyCount, unreadCount } = thread;
   const menuActions = useThreadActions(thread);
+  const isUnavailable = useIsUnavailable(header);
   const handleSwipe = useCallback(() => onSwipe(rootId), [onSwipe, rootId]);
   const hasReplies = replyCount > 0;
   const countLabel = formatNumber(replyCount);
@@ -59,6 +61,7 @@ export const ThreadRow = memo(function ThreadRow({
             hasReplies && unreadCount > 0 && `${unreadCount} new in thread`,
             thread.isWatched && 'watched',
             showsGroupName && header.groupName,
+            isUnavailable && UNAVAILABLE_LABEL,
           )}
           actions={hasReplies ? [toggleAction, ...menuActions] : menuActions}
           onPress={() => onOpen(header.id)}
@@ -68,6 +71,7 @@ export const ThreadRow = memo(function ThreadRow({
             header={header}
             isUnread={unreadCount > 0}
             isFavourite={thread.hasFavourite}
+            isUnavailable={isUnavailable}
             isWatched={thread.isWatched}
             showsGroupName={showsGroupName}
             badge={<CountBadge count={unreadCount} />}
