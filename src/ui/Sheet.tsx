@@ -9,6 +9,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGING_TIMING } from './pagingTiming';
+import { useHideScreens } from './SheetProvider';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { GUTTER, MAX_CONTENT_WIDTH, radii } from './tokens';
@@ -48,6 +49,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
+  useHideScreens();
 
   useEffect(() => {
     Keyboard.dismiss();

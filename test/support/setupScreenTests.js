@@ -9,7 +9,7 @@ jest.mock('react-native-reanimated/mock', () => {
   return { __esModule: true, ...reanimated, default: { ...reanimated.default } };
 });
 // The real sheet needs layout events to open and close. The end-to-end tests exercise it.
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
 // Load the source build, as Metro does. The worklets plugin does not process lib/commonjs correctly.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),

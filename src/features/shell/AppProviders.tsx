@@ -1,17 +1,17 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { useAppSelector } from '../../store/hooks';
 import { DialogProvider } from '../../ui/Dialog';
+import { SheetProvider } from '../../ui/SheetProvider';
 import { ThemeProvider } from '../../ui/theme';
 import { ToastHost } from '../../ui/Toast';
 import { ErrorBoundary } from '../errors/ErrorBoundary';
 import { RenderFailureScreen } from './RenderFailureScreen';
 import { SystemBars } from './SystemBars';
 
-/** A sheet renders inside BottomSheetModalProvider, so every other provider is above that one. */
+/** A sheet renders inside SheetProvider, so every other provider is above that one. */
 export function AppProviders({ children }: { children: ReactNode }) {
   const appearance = useAppSelector((state) => state.settings.appearance);
   const textScale = useAppSelector((state) => state.settings.textScale);
@@ -27,7 +27,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
         <GestureHandlerRootView>
           <KeyboardProvider>
             <DialogProvider>
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+              <SheetProvider>{children}</SheetProvider>
             </DialogProvider>
           </KeyboardProvider>
           <ToastHost />
