@@ -84,4 +84,23 @@ describe('the image viewer', () => {
 
     expect(sharing.shareFile).toHaveBeenCalledWith(expect.stringMatching(/-1\.png$/), 'image/png');
   });
+
+  test('shows a failed share inside its modal', async () => {
+    const { sharing } = await openSecondImage();
+    jest.mocked(sharing.shareFile).mockRejectedValueOnce(new Error('No activity found'));
+
+    await pressButton('Share');
+
+    expect(screen.getByLabelText('Picture')).toHaveTextContent(/Cannot share this picture/);
+  });
+
+  test('removes the alert when a second share succeeds', async () => {
+    const { sharing } = await openSecondImage();
+    jest.mocked(sharing.shareFile).mockRejectedValueOnce(new Error('No activity found'));
+    await pressButton('Share');
+
+    await pressButton('Try again');
+
+    expect(screen.queryByText('Cannot share this picture')).not.toBeOnTheScreen();
+  });
 });

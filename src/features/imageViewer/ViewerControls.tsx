@@ -1,44 +1,60 @@
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppDispatch } from '../../store/hooks';
 import { formatByteCount, joinDetails } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
+import { InlineAlert } from '../../ui/InlineAlert';
 import { CONTROL_MAX_SCALE, Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { GUTTER } from '../../ui/tokens';
 import { shareAttachment } from '../article/attachmentActions';
 import type { ImageAttachment } from '../article/attachments';
-import { useRunAction } from '../errors/useRunAction';
 
 export function ViewerHeader({ image, onClose }: { image: ImageAttachment; onClose(): void }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const runAction = useRunAction();
+  const dispatch = useAppDispatch();
+  const [failedImagePath, setFailedImagePath] = useState<string | null>(null);
   const { width, height } = image.dimensions;
-  const safePadding = {
-    paddingTop: insets.top + 8,
-    paddingHorizontal: Math.max(insets.left, insets.right, GUTTER),
-  };
+  const paddingHorizontal = Math.max(insets.left, insets.right, GUTTER);
+
+  // A failure is shown inline, because the viewer is a native modal that covers the app's toasts.
+  function shareImage() {
+    setFailedImagePath(null);
+    return dispatch(shareAttachment(image)).catch(() => setFailedImagePath(image.path));
+  }
+
   return (
-    <View style={[styles.bar, safePadding]}>
-      <IconButton label="Close picture" icon={XIcon} onPress={onClose} />
-      <View style={styles.titles}>
-        <Text role="heading" variant="barTitle" maxScale={CONTROL_MAX_SCALE} numberOfLines={1}>
-          {image.name}
-        </Text>
-        <Text variant="badge" font="regular" maxScale={CONTROL_MAX_SCALE} numberOfLines={1}>
-          {joinDetails(`${width} × ${height}`, formatByteCount(image.size))}
-        </Text>
+    <>
+      <View style={[styles.bar, { paddingTop: insets.top + 8, paddingHorizontal }]}>
+        <IconButton label="Close picture" icon={XIcon} onPress={onClose} />
+        <View style={styles.titles}>
+          <Text role="heading" variant="barTitle" maxScale={CONTROL_MAX_SCALE} numberOfLines={1}>
+            {image.name}
+          </Text>
+          <Text variant="badge" font="regular" maxScale={CONTROL_MAX_SCALE} numberOfLines={1}>
+            {joinDetails(`${width} × ${height}`, formatByteCount(image.size))}
+          </Text>
+        </View>
+        <IconButton label="Share" icon={ExportIcon} onPress={shareImage} />
       </View>
-      <IconButton
-        label="Share"
-        icon={ExportIcon}
-        onPress={() => runAction(shareAttachment(image))}
-      />
-    </View>
+      {failedImagePath === image.path && (
+        <View style={[styles.alert, { paddingHorizontal }]}>
+          <InlineAlert
+            tone="red"
+            icon={WarningIcon}
+            title="Cannot share this picture"
+            action={{ label: 'Try again', onPress: shareImage }}
+          />
+        </View>
+      )}
+    </>
   );
 }
 
@@ -82,5 +98,6 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.backdrop,
   },
   titles: { flex: 1 },
+  alert: { paddingTop: 4 },
   counter: { minWidth: 72, textAlign: 'center' },
 }));
