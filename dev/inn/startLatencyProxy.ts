@@ -21,6 +21,9 @@ export async function startLatencyProxy(targetPort: number, roundTripMs: number)
     const serverSocket = connect({ host: '127.0.0.1', port: targetPort, noDelay: true });
     let hasServerResponded = false;
     forwardData(serverSocket, clientSocket, () => (hasServerResponded = true));
+    // Over a real link the server accepts 1.5 round trips after SYN.
+    serverSocket.pause();
+    setTimeout(() => serverSocket.resume(), 1.5 * roundTripMs);
     forwardData(clientSocket, serverSocket, () => {
       if (hasServerResponded) statistics.roundTripCount++;
       hasServerResponded = false;
