@@ -10,6 +10,7 @@ import {
   recordTransmission,
   upsertDraft,
 } from '../src/database/drafts';
+import { getFetchState, saveFetchStates } from '../src/database/fetchStates';
 import { setForcedCharset } from '../src/database/forcedCharset';
 import { updateGroupDescriptions, upsertGroupInfos } from '../src/database/groupInfos';
 import { setFavourite, setReadState, setWatched } from '../src/database/headerFlags';
@@ -21,6 +22,8 @@ import { removeReadHeaders } from '../src/database/removedArticles';
 import { getServer, setGroupListFetchedAt, upsertServer } from '../src/database/servers';
 import { requireFirstRow } from '../src/database/statements';
 import {
+  getEffectiveCharset,
+  getSubscription,
   setCharsetOverride,
   setRefreshResults,
   upsertSubscription,
@@ -28,8 +31,9 @@ import {
 import { parseOverviewLine } from '../src/nntp/parseOverviewLine';
 import { convertToBytes } from '../src/primitives/byteString';
 import { cacheBodyTexts } from '../src/sync/cacheBodyTexts';
+import { decodeOverviews } from '../src/sync/decodeOverviews';
 import { planRefresh } from '../src/sync/planRefresh';
-import { storeOverviews } from '../src/sync/storeOverviews';
+import { storeFetchedRanges } from '../src/sync/storeFetchedRanges';
 import { ArticleSpool } from '../test/fakes/ArticleSpool';
 import {
   DEFAULT_GROUP,
@@ -89,13 +93,13 @@ async function insertHeaders(database: Database, subscriptionId: number): Promis
   const overviews = [...group.articles].flatMap(
     ([articleNumber, { overview }]) => parseOverviewLine(`${articleNumber}\t${overview}`) ?? [],
   );
-  await planRefresh(
-    database,
-    { id: subscriptionId, lowWater: 0, highWater: 0 },
-    { low: 1, high: 19 },
-    9,
-  );
-  await storeOverviews(database, subscriptionId, { low: 11, high: 16 }, overviews);
+  const state = await getFetchState(database, subscriptionId);
+  await saveFetchStates(database, [planRefresh(state, { low: 1, high: 19 }, 9)]);
+  const charset = getEffectiveCharset(await getSubscription(database, subscriptionId));
+  const headers = decodeOverviews(overviews, charset);
+  await storeFetchedRanges(database, [
+    { subscriptionId, range: { low: 11, high: 16 }, headers, charset },
+  ]);
   await addReadRanges(database, subscriptionId, [
     { low: 11, high: 11 },
     { low: 19, high: 19 },

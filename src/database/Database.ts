@@ -51,7 +51,8 @@ export class Database implements Sql {
   runTransactionWhenIdle<Result>(task: Transaction<Result>): Promise<Result> {
     return this.idleWaiterQueue.enqueueTask(async () => {
       // While this query runs, a caller whose own query has just ended can enqueue its next one.
-      while (!this.queue.isIdle()) await this.runQuery('SELECT 1');
+      do await this.runQuery('SELECT 1 WHERE FALSE');
+      while (!this.queue.isIdle());
       return this.runTransaction(task);
     });
   }

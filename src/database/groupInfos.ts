@@ -1,4 +1,4 @@
-import { decodeText } from '../mime/charset';
+import { createTextDecoder, decodeText } from '../mime/charset';
 import type { ActiveGroup, GroupDescription } from '../nntp/listGroups';
 import type { ByteString } from '../primitives/byteString';
 import { normalizeSearchText } from '../primitives/normalizeSearchText';
@@ -25,10 +25,6 @@ const FILTER_CONDITION =
 function getFilterParameters({ serverId, filterText }: GroupFilter): string[] {
   const searchText = normalizeSearchText(filterText.trim());
   return [serverId, searchText, searchText];
-}
-
-function createSearchText(rawText: ByteString, server: Server): string {
-  return normalizeSearchText(decodeText(rawText, server.defaultCharset));
 }
 
 /** Returns one page in name order, starting after `afterRawName`. */
@@ -74,6 +70,7 @@ export function upsertGroupInfos(
   groups: ActiveGroup[],
   listVersion: number,
 ): Promise<void> {
+  const decodeBytes = createTextDecoder(server.defaultCharset);
   return runWithRows(
     sql,
     (rowQuery) => `
@@ -87,7 +84,7 @@ export function upsertGroupInfos(
       low,
       high,
       status,
-      createSearchText(rawName, server),
+      normalizeSearchText(decodeBytes(rawName)),
       listVersion,
     ]),
   );
@@ -99,6 +96,7 @@ export function updateGroupDescriptions(
   server: Server,
   descriptions: GroupDescription[],
 ): Promise<void> {
+  const decodeBytes = createTextDecoder(server.defaultCharset);
   return runWithRows(
     sql,
     (rowQuery) => `
@@ -112,8 +110,8 @@ export function updateGroupDescriptions(
       server.id,
       rawName,
       rawDescription,
-      createSearchText(rawName, server),
-      createSearchText(rawDescription, server),
+      normalizeSearchText(decodeBytes(rawName)),
+      normalizeSearchText(decodeBytes(rawDescription)),
     ]),
   );
 }

@@ -3,7 +3,7 @@ import type { Sql } from './Database';
 import { queryHeaders, type ArticleHeader } from './headers';
 import { getInboxCondition, type InboxListKind } from './inbox';
 import { FIRST_PAGE_CURSOR, PAGE_SIZE, type SqlCondition } from './paging';
-import { queryValues } from './statements';
+import { queryJsonValues } from './statements';
 
 export type SearchField = 'subject' | 'sender';
 
@@ -65,7 +65,7 @@ export function listHeaderPage(
 /** Returns the id of every header in `scope`, in list order. */
 export function listHeaderIds(sql: Sql, scope: HeaderScope): Promise<number[]> {
   const { condition, parameters } = getScopeCondition(scope);
-  return queryValues(
+  return queryJsonValues(
     sql,
     `SELECT id AS value FROM headers WHERE ${condition} ORDER BY date DESC, id DESC`,
     parameters,

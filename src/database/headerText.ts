@@ -36,13 +36,19 @@ export function createHeaderDecoder(charset: string) {
   const getSubject = memoizeCalls((rawSubject: ByteString) => decodeSubject(rawSubject, charset));
   const getSender = memoizeCalls((rawFrom: ByteString) => decodeSender(rawFrom, charset));
   return (rawSubject: ByteString, rawFrom: ByteString): HeaderText => {
+    const { subject, subjectKey, searchSubject } = getSubject(rawSubject);
+    const { fromName, fromAddress, searchSender } = getSender(rawFrom);
     const keepsRawValues = isCharsetDependent(rawSubject) || isCharsetDependent(rawFrom);
     return {
+      subject,
+      subjectKey,
+      searchSubject,
+      fromName,
+      fromAddress,
+      searchSender,
       // expo-sqlite truncates text at NUL on iOS.
       rawSubject: keepsRawValues ? rawSubject.replaceAll('\0', ' ') : null,
       rawFrom: keepsRawValues ? rawFrom.replaceAll('\0', ' ') : null,
-      ...getSubject(rawSubject),
-      ...getSender(rawFrom),
     };
   };
 }

@@ -1,6 +1,7 @@
+import { groupByKey } from '../primitives/groupByKey';
 import { flattenThread } from '../threading/flattenThread';
-import type { Sql, SqlParameter, StoredRow } from './Database';
-import { JSON_LIST, queryValues, requireFirstRow } from './statements';
+import type { Sql, SqlParameter } from './Database';
+import { JSON_LIST, queryJsonValues, queryValues, requireFirstRow } from './statements';
 
 export type BodyState = 'none' | 'loaded' | 'missing' | 'error';
 
@@ -28,31 +29,37 @@ export interface ArticleHeader {
   bodyState: BodyState;
 }
 
+const formatJsonBoolean = (column: string) => `json(iif(${column}, 'true', 'false'))`;
+
+/** The value of `bodyState`, for the clauses of queryHeaders. */
+export const BODY_STATE = `iif(
+  EXISTS (SELECT 1 FROM bodies WHERE bodies.server_id = subscriptions.server_id
+            AND bodies.message_id = headers.message_id),
+  'loaded', body_state)`;
+
+const HEADER_OBJECT = `json_object(
+  'id', headers.id, 'subscriptionId', subscription_id, 'serverId', server_id, 'groupName', name,
+  'articleNumber', article_number, 'messageId', message_id, 'subject', subject,
+  'fromName', from_name, 'fromAddress', from_address, 'date', date, 'byteCount', byte_count,
+  'lineCount', line_count, 'rootId', root_id, 'parentId', parent_id, 'depth', depth,
+  'isRead', ${formatJsonBoolean('is_read')},
+  'isFavourite', ${formatJsonBoolean('is_favourite')},
+  'isFiltered', ${formatJsonBoolean('is_filtered')},
+  'isOwn', ${formatJsonBoolean('is_own')},
+  'bodyState', ${BODY_STATE})`;
+
 /** Selects headers with `clauses`, the part of the statement from WHERE onwards. */
-export async function queryHeaders(
+export function queryHeaders(
   sql: Sql,
   clauses: string,
   parameters: SqlParameter[],
 ): Promise<ArticleHeader[]> {
-  const rows = await sql.runQuery<StoredRow<ArticleHeader>>(
-    `SELECT headers.id, subscription_id AS subscriptionId, server_id AS serverId,
-       name AS groupName, article_number AS articleNumber, message_id AS messageId, subject,
-       from_name AS fromName, from_address AS fromAddress, date, byte_count AS byteCount,
-       line_count AS lineCount, root_id AS rootId, parent_id AS parentId, depth,
-       is_read AS isRead, is_favourite AS isFavourite, is_filtered AS isFiltered, is_own AS isOwn,
-       iif(EXISTS (SELECT 1 FROM bodies WHERE bodies.server_id = subscriptions.server_id
-                     AND bodies.message_id = headers.message_id), 'loaded', body_state) AS bodyState
-     FROM headers JOIN subscriptions ON subscriptions.id = subscription_id
-     ${clauses}`,
+  return queryJsonValues(
+    sql,
+    `SELECT ${HEADER_OBJECT} AS value
+     FROM headers JOIN subscriptions ON subscriptions.id = subscription_id ${clauses}`,
     parameters,
   );
-  return rows.map((row) => ({
-    ...row,
-    isRead: row.isRead === 1,
-    isFavourite: row.isFavourite === 1,
-    isFiltered: row.isFiltered === 1,
-    isOwn: row.isOwn === 1,
-  }));
 }
 
 export function listHeadersById(sql: Sql, headerIds: number[]): Promise<ArticleHeader[]> {
@@ -70,12 +77,8 @@ export function listHeadersByMessageId(sql: Sql, messageIds: string[]): Promise<
 
 /** Returns the whole thread in display order, filtered headers included. */
 export async function listThreadHeaders(sql: Sql, rootId: number): Promise<ArticleHeader[]> {
-  const childrenByParentId = new Map<number | null, ArticleHeader[]>();
-  for (const header of await queryHeaders(sql, 'WHERE root_id = ?', [rootId])) {
-    const siblings = childrenByParentId.get(header.parentId);
-    if (siblings) siblings.push(header);
-    else childrenByParentId.set(header.parentId, [header]);
-  }
+  const headers = await queryHeaders(sql, 'WHERE root_id = ?', [rootId]);
+  const childrenByParentId = groupByKey(headers, ({ parentId }) => parentId);
   const root = childrenByParentId.get(null)?.[0];
   return root ? flattenThread(root, ({ id }) => childrenByParentId.get(id) ?? []) : [];
 }

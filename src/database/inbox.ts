@@ -1,6 +1,6 @@
 import { MEGABYTE } from '../primitives/limits';
 import type { Sql, StoredRow } from './Database';
-import { queryHeaders } from './headers';
+import { BODY_STATE, queryHeaders } from './headers';
 import { queryNumber } from './statements';
 
 /** The flat lists that span every server. */
@@ -70,7 +70,7 @@ export async function listPrefetchMessageIds(sql: Sql, kind: InboxListKind, serv
   const headers = await queryHeaders(
     sql,
     // The unary plus keeps SQLite from starting at the server and visiting all of its headers.
-    `WHERE ${getInboxCondition(kind)} AND +server_id = ? AND bodyState = 'none'
+    `WHERE ${getInboxCondition(kind)} AND +server_id = ? AND ${BODY_STATE} = 'none'
        AND byte_count <= ${MAX_PREFETCH_ARTICLE_BYTES}
      ORDER BY date DESC LIMIT ${MAX_PREFETCH_COUNT}`,
     [serverId],

@@ -1,9 +1,9 @@
 import type { NumberRange } from '../primitives/numberRange';
 import { containsNumber, mergeRanges, subtractRanges } from '../primitives/rangeSets';
 import type { Sql } from './Database';
+import { getFetchState } from './fetchStates';
 import { markArticleNumbersRead } from './headerFlags';
-import { listMissingRanges } from './missingRanges';
-import { queryValues, runWithRows } from './statements';
+import { queryJsonValues, runWithRows } from './statements';
 import type { Subscription } from './subscriptions';
 
 function listImportedRanges(sql: Sql, subscriptionId: number): Promise<NumberRange[]> {
@@ -14,7 +14,7 @@ function listImportedRanges(sql: Sql, subscriptionId: number): Promise<NumberRan
 
 /** Returns the numbers of the stored headers that satisfy `condition`, in ascending order. */
 function listArticleNumbers(sql: Sql, subscriptionId: number, condition: string) {
-  return queryValues<number>(
+  return queryJsonValues<number>(
     sql,
     `SELECT DISTINCT article_number AS value FROM headers
      WHERE subscription_id = ? AND article_number IS NOT NULL AND ${condition} ORDER BY value`,
@@ -50,7 +50,7 @@ export async function computeReadRanges(
   { id, highWater }: Subscription,
 ): Promise<NumberRange[]> {
   const importedRanges = await listImportedRanges(sql, id);
-  const missingRanges = await listMissingRanges(sql, id);
+  const { missingRanges } = await getFetchState(sql, id);
   const fetchedRanges = subtractRanges([{ low: 1, high: highWater }], missingRanges);
   const unreadNumbers = await listArticleNumbers(sql, id, 'NOT is_read AND NOT is_filtered');
   return subtractRanges(

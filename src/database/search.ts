@@ -28,9 +28,8 @@ export interface BodyBatch extends NumberRange {
 /** Returns the id range of the next headers below `upperId`. */
 export async function findHeaderBatch(sql: Sql, upperId: number): Promise<NumberRange | undefined> {
   const [range] = await sql.runQuery<NumberRange>(
-    `SELECT min(id) AS low, max(id) AS high
-     FROM (SELECT id FROM headers WHERE id < ? ORDER BY id DESC LIMIT ${MAX_BATCH_HEADER_COUNT})
-     HAVING count(*) > 0`,
+    `SELECT id - ${MAX_BATCH_HEADER_COUNT - 1} AS low, id AS high
+     FROM headers WHERE id < ? ORDER BY id DESC LIMIT 1`,
     [upperId],
   );
   return range;

@@ -7,6 +7,8 @@ const MAX_ROWS_PER_STATEMENT = 500;
 /** The right side of an IN test. Its one parameter is a JSON array of any length. */
 export const JSON_LIST = '(SELECT value FROM json_each(?))';
 
+export type JsonRow = Exclude<SqlParameter, Uint8Array>[];
+
 /**
  * Runs a statement over many rows. `createStatement` receives a SELECT that yields them. They are
  * bound as one JSON text, because expo-sqlite copies each parameter several times in JavaScript.
@@ -14,7 +16,7 @@ export const JSON_LIST = '(SELECT value FROM json_each(?))';
 export async function runWithRows(
   sql: Sql,
   createStatement: (rowQuery: string) => string,
-  rows: Exclude<SqlParameter, Uint8Array>[][],
+  rows: JsonRow[],
 ): Promise<void> {
   const columns = rows[0]?.map((_, index) => `fields ->> ${index}`).join(', ');
   // MATERIALIZED parses each row once, not once per column. ON CONFLICT can only follow a WHERE.
@@ -34,6 +36,24 @@ export async function queryValues<Value>(
 ): Promise<Value[]> {
   const rows = await sql.runQuery<{ value: Value }>(statement, parameters);
   return rows.map((row) => row.value);
+}
+
+/**
+ * Like queryValues, for a SELECT whose `value` is a number or JSON. All rows return as one text,
+ * because expo-sqlite converts each column of each row in JavaScript.
+ */
+export async function queryJsonValues<Value>(
+  sql: Sql,
+  statement: string,
+  parameters?: SqlParameter[],
+): Promise<Value[]> {
+  // SQLite keeps the ORDER BY of a subquery that feeds group_concat.
+  const [values] = await queryValues<string | null>(
+    sql,
+    `SELECT group_concat(value) AS value FROM (${statement})`,
+    parameters,
+  );
+  return JSON.parse(`[${values ?? ''}]`) as Value[];
 }
 
 /** Like queryValues, for one number. Returns 0 when there is no row or its value is NULL. */

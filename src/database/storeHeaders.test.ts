@@ -4,7 +4,8 @@ import { splitIntoBatches } from '../primitives/splitIntoBatches';
 import { buildThreads, type ThreadPosition } from '../threading/buildThreads';
 import type { ArticleHeader } from './headers';
 import { decodeHeaderFields } from './headerText';
-import { deleteHeaders, storeHeaders, type NewHeader } from './storeHeaders';
+import type { NewHeader } from './planHeaderChanges';
+import { deleteHeaders, storeHeaders } from './storeHeaders';
 import { getSubscription } from './subscriptions';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 200 };
@@ -21,7 +22,7 @@ const headerLists = fc.uniqueArray(
     })
     .map((fields): NewHeader => ({
       ...fields,
-      ...decodeHeaderFields(fields.subject, 'ana@example.org', 'utf-8'),
+      text: decodeHeaderFields(fields.subject, 'ana@example.org', 'utf-8'),
       articleNumber: null,
       byteCount: 0,
       lineCount: 0,
@@ -35,7 +36,7 @@ async function storeInBatches(headers: NewHeader[], batchSize: number) {
   const context = await createGroupContext();
   for (const batch of splitIntoBatches(headers, batchSize)) {
     await context.database.runTransaction((sql) =>
-      storeHeaders(sql, context.subscriptionId, batch),
+      storeHeaders(sql, new Map([[context.subscriptionId, batch]])),
     );
   }
   return context;

@@ -1,10 +1,9 @@
 import { decodeText } from '../mime/charset';
 import type { ErrorCode } from '../primitives/AppError';
 import type { ByteString } from '../primitives/byteString';
-import type { NumberRange } from '../primitives/numberRange';
 import type { Sql, SqlParameter, StoredRow } from './Database';
 import type { Server } from './servers';
-import { queryValues, requireFirstRow, runWithRows } from './statements';
+import { JSON_LIST, queryValues, requireFirstRow, runWithRows } from './statements';
 
 export interface Subscription {
   id: number;
@@ -63,10 +62,8 @@ export function listSubscriptions(sql: Sql, serverId: string): Promise<Subscript
   return querySubscriptions(sql, 'server_id = ?', [serverId]);
 }
 
-/** Returns undefined when the user has unsubscribed. */
-export async function findSubscription(sql: Sql, subscriptionId: number) {
-  const [subscription] = await querySubscriptions(sql, 'subscriptions.id = ?', [subscriptionId]);
-  return subscription;
+export function listSubscriptionsById(sql: Sql, ids: number[]): Promise<Subscription[]> {
+  return querySubscriptions(sql, `subscriptions.id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
 }
 
 export async function getSubscription(sql: Sql, subscriptionId: number): Promise<Subscription> {
@@ -83,14 +80,6 @@ export async function upsertSubscription(sql: Sql, server: Server, rawName: Byte
     [server.id, rawName, decodeText(rawName, server.defaultCharset)],
   );
   return requireFirstRow(ids, `Subscription to ${rawName}`);
-}
-
-export async function setWaterMarks(sql: Sql, subscriptionId: number, { low, high }: NumberRange) {
-  await sql.runQuery('UPDATE subscriptions SET low_water = ?, high_water = ? WHERE id = ?', [
-    low,
-    high,
-    subscriptionId,
-  ]);
 }
 
 /** Records the end of a refresh. `errorCode` is null when the server accepted the group. */

@@ -1,4 +1,4 @@
-import { isSubjectOnlyReply, type ThreadableHeader } from '../threading/buildThreads';
+import { isSubjectOnlyReply, type ThreadableHeader } from '../threading/createThreadTrees';
 import { normalizeSubject } from '../threading/normalizeSubject';
 import type { Sql } from './Database';
 import { splitReferenceIds } from './headers';

@@ -1,7 +1,7 @@
 import type { Sql, SqlParameter, StoredRow } from './Database';
 import { listHeadersById, type ArticleHeader } from './headers';
 import { FIRST_PAGE_CURSOR, PAGE_SIZE, type SqlCondition } from './paging';
-import { JSON_LIST, queryValues } from './statements';
+import { JSON_LIST, queryJsonValues } from './statements';
 
 export interface Thread {
   rootId: number;
@@ -71,7 +71,7 @@ export function listThreadsByRootId(sql: Sql, rootIds: number[]): Promise<Thread
 /** Returns the root id of every thread in `scope`, in list order. */
 export function listRootIds(sql: Sql, scope: ThreadScope): Promise<number[]> {
   const { condition, parameters } = getScopeCondition(scope);
-  return queryValues(
+  return queryJsonValues(
     sql,
     `SELECT root_id AS value FROM threads WHERE ${condition}
      ORDER BY latest_date DESC, root_id DESC`,

@@ -17,12 +17,20 @@ function decodeIso2022Jp(bytes: ByteString): string {
   );
 }
 
+/** Like decodeText, for many texts in one charset. */
+export function createTextDecoder(charset: string): (bytes: ByteString) => string {
+  const keepsAscii = isAsciiCompatible(charset);
+  return (bytes) => {
+    if (keepsAscii && !isCharsetDependent(bytes)) return bytes;
+    const codec = findCodec(charset) ?? LATIN_1_CODEC;
+    if (codec === ISO_2022_JP_CODEC) return decodeIso2022Jp(bytes);
+    return iconv.decode(Buffer.from(convertToBytes(bytes).buffer), codec);
+  };
+}
+
 /** Decodes `bytes` as `charset`, or as ISO-8859-1 when `charset` is unknown. */
 export function decodeText(bytes: ByteString, charset: string): string {
-  if (!isCharsetDependent(bytes) && isAsciiCompatible(charset)) return bytes;
-  const codec = findCodec(charset) ?? LATIN_1_CODEC;
-  if (codec === ISO_2022_JP_CODEC) return decodeIso2022Jp(bytes);
-  return iconv.decode(Buffer.from(convertToBytes(bytes).buffer), codec);
+  return createTextDecoder(charset)(bytes);
 }
 
 export function encodeUtf8(text: string): ByteString {

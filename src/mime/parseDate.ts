@@ -68,10 +68,11 @@ function parseZoneOffsetMinutes(zone = ''): number {
 function parseTime(value: string): number | null {
   const match = TIME.exec(value);
   if (!match) return 0;
-  const [, hourDigits, minuteDigits, secondDigits = '0', meridiem, zone] = match;
-  let hour = Number(hourDigits);
-  const minute = Number(minuteDigits);
-  const second = Number(secondDigits);
+  let hour = Number(match[1]);
+  const minute = Number(match[2]);
+  const second = Number(match[3] ?? 0);
+  const meridiem = match[4];
+  const zone = match[5];
   if (hour > 23 || minute > 59 || second > 60) return null;
   if (meridiem) hour = (hour % 12) + (meridiem.toLowerCase() === 'pm' ? 12 : 0);
   return ((hour * 60 + minute - parseZoneOffsetMinutes(zone)) * 60 + second) * 1000;

@@ -101,6 +101,11 @@ export class NntpClient {
     return this.closeWhenIdle();
   }
 
+  /** Throws `cancelled` after `dispose`, or when `signal` is aborted. */
+  assertNotCancelled(signal?: AbortSignal): void {
+    if (this.isDisposed || signal?.aborted) throw createCancelledError();
+  }
+
   private readonly closeConnection = (): void => {
     clearTimeout(this.idleTimer);
     this.session?.connection.close(new AppError('cancelled', 'Client closed the connection'));
@@ -160,10 +165,6 @@ export class NntpClient {
     await session.performHandshake();
     await this.options.onSessionOpen?.(session);
     return session;
-  }
-
-  private assertNotCancelled(signal?: AbortSignal): void {
-    if (this.isDisposed || signal?.aborted) throw createCancelledError();
   }
 
   private assertOnline(): void {

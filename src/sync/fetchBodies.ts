@@ -7,15 +7,20 @@ import type { ConnectionRole } from './ConnectionPool';
 import type { Services } from './services';
 import { writeInBatches } from './writeInBatches';
 
-const MAX_BATCH_SIZE = 50;
-// Bounds the memory in use when the network is faster than the database.
-const MAX_UNWRITTEN_BYTES = 8 * MEGABYTE;
+const BATCH_ARTICLE_COUNT = 50;
+const BATCH_BYTE_COUNT = 4 * MEGABYTE;
 
 export interface FetchBodiesOptions {
   role: ConnectionRole;
   signal?: AbortSignal;
   /** Called after each transaction with the Message-IDs whose body or failure it stored. */
   onBatchStored?(messageIds: string[]): void | Promise<void>;
+}
+
+function isBatchFull(results: ArticleResult[]): boolean {
+  let byteCount = 0;
+  for (const result of results) if (result.isFetched) byteCount += result.rawBytes.length;
+  return results.length >= BATCH_ARTICLE_COUNT || byteCount >= BATCH_BYTE_COUNT;
 }
 
 function storeResult(sql: Sql, serverId: string, result: ArticleResult): Promise<void> {
@@ -38,19 +43,9 @@ export async function fetchBodies(
   const storedIds = new Set(await listStoredMessageIds(database, serverId, messageIds));
   const unstoredIds = messageIds.filter((messageId) => !storedIds.has(messageId));
   const errors = new Map<string, AppError>();
-  let unwrittenByteCount = 0;
   await writeInBatches<ArticleResult>({
-    maxBatchSize: MAX_BATCH_SIZE,
-    produceItems(addResults, waitForWrites) {
-      async function addResult(result: ArticleResult) {
-        addResults([result]);
-        if (result.isFetched) unwrittenByteCount += result.rawBytes.length;
-        if (unwrittenByteCount <= MAX_UNWRITTEN_BYTES) return;
-        await waitForWrites();
-        unwrittenByteCount = 0;
-      }
-      return fetchArticles(client, unstoredIds, addResult, signal);
-    },
+    isBatchFull,
+    produceItems: (addResult) => fetchArticles(client, unstoredIds, addResult, signal),
     async writeBatch(results) {
       await database.runTransaction(async (sql) => {
         for (const result of results) await storeResult(sql, serverId, result);

@@ -11,13 +11,14 @@ import {
   type ActiveGroup,
   type GroupDescription,
 } from '../nntp/listGroups';
+import { groupByKey } from '../primitives/groupByKey';
 import { splitIntoBatches } from '../primitives/splitIntoBatches';
 import type { Services } from './services';
 import { writeInBatches } from './writeInBatches';
 
 const MAX_BATCH_SIZE = 500;
-// Bounds the time for which one sort blocks the JavaScript thread.
-const MAX_SORTED_ENTRY_COUNT = 10_000;
+// Sorting 111,000 whole names would block the JavaScript thread for a second.
+const SORTED_PREFIX_LENGTH = 6;
 
 export interface GroupListProgress {
   phase: 'names' | 'descriptions';
@@ -35,11 +36,14 @@ function writeInNameOrder<Entry extends ActiveGroup | GroupDescription>(options:
   produceItems(addItems: (entries: Entry[]) => void): Promise<void>;
   writeBatch(entries: Entry[]): Promise<void>;
 }): Promise<void> {
-  return writeInBatches<Entry>({
-    maxBatchSize: MAX_SORTED_ENTRY_COUNT,
+  return writeInBatches<Entry[]>({
     produceItems: options.produceItems,
-    async writeBatch(entries) {
-      entries.sort((first, second) => (first.rawName < second.rawName ? -1 : 1));
+    async writeBatch(chunks) {
+      const entriesByPrefix = groupByKey(chunks.flat(), ({ rawName }) =>
+        rawName.slice(0, SORTED_PREFIX_LENGTH),
+      );
+      const prefixes = [...entriesByPrefix.keys()].sort();
+      const entries = prefixes.flatMap((prefix) => entriesByPrefix.get(prefix) ?? []);
       for (const batch of splitIntoBatches(entries, MAX_BATCH_SIZE))
         await options.writeBatch(batch);
     },

@@ -1,4 +1,4 @@
-import { listMissingRanges } from '../database/missingRanges';
+import { getFetchState } from '../database/fetchStates';
 import { getServer } from '../database/servers';
 import { getSubscription } from '../database/subscriptions';
 import { partitionRanges } from '../primitives/numberRange';
@@ -14,7 +14,7 @@ export async function fetchOlderHeaders(
   const subscription = await getSubscription(database, subscriptionId);
   const client = connections.getClient(subscription.serverId, 'bulk');
   const { maxFetch } = await getServer(database, subscription.serverId);
-  const missingRanges = await listMissingRanges(database, subscriptionId);
+  const { missingRanges } = await getFetchState(database, subscriptionId);
   const skippedRanges = missingRanges.filter(({ kind }) => kind === 'skipped');
   const ranges = partitionRanges(skippedRanges, maxFetch).highest;
   const errors = await fetchHeaders(database, client, [{ subscription, ranges }], onBatchStored);

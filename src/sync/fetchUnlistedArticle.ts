@@ -2,8 +2,9 @@ import { insertBody, type ArticleKey } from '../database/bodies';
 import type { Sql } from '../database/Database';
 import { findHeaderByMessageId } from '../database/headerLookups';
 import { decodeHeaderFields } from '../database/headerText';
+import type { NewHeader } from '../database/planHeaderChanges';
 import { getServer } from '../database/servers';
-import { storeHeaders, type NewHeader } from '../database/storeHeaders';
+import { storeHeaders } from '../database/storeHeaders';
 import { getEffectiveCharset, getSubscription } from '../database/subscriptions';
 import { decodeArticle } from '../mime/decodeArticle';
 import { parseDate } from '../mime/parseDate';
@@ -36,8 +37,10 @@ export async function fetchUnlistedArticle(
 function createHeader(article: UnlistedArticle, charset: string): NewHeader {
   const { getHeader, body } = parseEntity(convertToByteString(article.rawBytes));
   const getField = (name: string) => truncateField(getHeader(name));
+  const text = decodeHeaderFields(getField('subject'), getField('from'), charset);
   return {
-    ...decodeHeaderFields(getField('subject'), getField('from'), charset),
+    text,
+    subject: text.subject,
     articleNumber: null,
     messageId: article.messageId,
     references: parseReferences(truncateReferences(getHeader('references'))),
@@ -55,7 +58,7 @@ export async function storeUnlistedArticle(
   article: UnlistedArticle,
 ): Promise<number> {
   const charset = getEffectiveCharset(await getSubscription(sql, subscriptionId));
-  await storeHeaders(sql, subscriptionId, [createHeader(article, charset)]);
+  await storeHeaders(sql, new Map([[subscriptionId, [createHeader(article, charset)]]]));
   await insertBody(sql, article, article.rawBytes);
   const header = await findHeaderByMessageId(sql, subscriptionId, article.messageId);
   if (!header) throw new AppError('recordNotFound', `Header ${article.messageId} was not stored`);

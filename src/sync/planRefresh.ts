@@ -1,38 +1,42 @@
-import type { Sql } from '../database/Database';
-import { insertMissingRanges, subtractMissingRange } from '../database/missingRanges';
-import { setWaterMarks, type Subscription } from '../database/subscriptions';
+import type { FetchState, MissingRange } from '../database/fetchStates';
 import type { NumberRange } from '../primitives/numberRange';
+import { subtractRanges } from '../primitives/rangeSets';
+
+/** Returns `missingRanges` without the numbers of `exclusion`. */
+export function excludeRange(
+  missingRanges: MissingRange[],
+  exclusion: NumberRange,
+): MissingRange[] {
+  return missingRanges.flatMap((range) =>
+    subtractRanges([range], [exclusion]).map((remainder) => ({ ...remainder, kind: range.kind })),
+  );
+}
 
 /**
- * Moves the water marks to `serverRange` and records the numbers to fetch as missing ranges. Both
- * happen in the caller's transaction, so an interrupted refresh skips no article.
+ * Moves the water marks to `serverRange` and records the numbers to fetch as missing ranges. The
+ * result is saved before any header is fetched, so an interrupted refresh skips no article.
  */
-export async function planRefresh(
-  sql: Sql,
-  subscription: Pick<Subscription, 'id' | 'lowWater' | 'highWater'>,
-  serverRange: NumberRange,
+export function planRefresh(
+  state: FetchState,
+  { low, high }: NumberRange,
   maxFetch: number,
-): Promise<void> {
-  const { id, lowWater, highWater } = subscription;
-  const { low, high } = serverRange;
-  if (low === lowWater && high === highWater) return;
-  await setWaterMarks(sql, id, serverRange);
-  if (low > lowWater) await subtractMissingRange(sql, id, { low: 0, high: low - 1 });
-
+): FetchState {
+  const { subscriptionId, lowWater, highWater } = state;
   const firstAllowedNumber = Math.max(low, high - maxFetch + 1);
   const firstNewNumber = Math.max(low, highWater + 1);
+  let ranges = excludeRange(state.missingRanges, { low: 0, high: low - 1 });
+
   // Neither mark falls while the numbering holds, except `high` after a cancel (RFC 3977, 6.1.1.2).
   const mayBeRenumbered = high < highWater || low < lowWater;
   if (mayBeRenumbered) {
-    await subtractMissingRange(sql, id, {
-      low: firstAllowedNumber,
-      high: Math.max(high, highWater),
-    });
+    ranges = excludeRange(ranges, { low: firstAllowedNumber, high: Math.max(high, highWater) });
   }
-  await insertMissingRanges(sql, id, [
+  ranges.push(
     { kind: 'skipped', low: firstNewNumber, high: firstAllowedNumber - 1 },
     mayBeRenumbered
       ? { kind: 'refetch', low: firstAllowedNumber, high }
       : { kind: 'pending', low: Math.max(firstNewNumber, firstAllowedNumber), high },
-  ]);
+  );
+  const missingRanges = ranges.filter((range) => range.low <= range.high);
+  return { subscriptionId, lowWater: low, highWater: high, missingRanges };
 }

@@ -1,7 +1,7 @@
 import type { Sql } from '../database/Database';
-import { listMissingRanges } from '../database/missingRanges';
+import { listFetchStates, saveFetchStates, type FetchState } from '../database/fetchStates';
 import { getServer } from '../database/servers';
-import { listSubscriptions, setRefreshResults } from '../database/subscriptions';
+import { listSubscriptions, setRefreshResults, type Subscription } from '../database/subscriptions';
 import { selectGroups, type GroupSelection } from '../nntp/selectGroups';
 import { hasErrorCode, type AppError } from '../primitives/AppError';
 import type { ByteString } from '../primitives/byteString';
@@ -18,18 +18,27 @@ interface RefreshOptions {
 async function planHeaderRequests(
   sql: Sql,
   serverId: string,
+  subscriptions: Subscription[],
   selections: Map<ByteString, GroupSelection>,
 ): Promise<HeaderRequest[]> {
   const { maxFetch } = await getServer(sql, serverId);
+  const subscriptionsById = new Map(
+    subscriptions.map((subscription) => [subscription.id, subscription]),
+  );
+  const plannedStates: FetchState[] = [];
   const requests: HeaderRequest[] = [];
   // Read inside the transaction: another refresh may have moved the water marks since GROUP.
-  for (const subscription of await listSubscriptions(sql, serverId)) {
+  for (const state of await listFetchStates(sql, [...subscriptionsById.keys()])) {
+    const subscription = subscriptionsById.get(state.subscriptionId);
+    if (!subscription) continue;
     const selection = selections.get(subscription.rawName);
     if (!selection?.isSelected || !selection.range) continue;
-    await planRefresh(sql, subscription, selection.range, maxFetch);
-    const missingRanges = await listMissingRanges(sql, subscription.id);
-    requests.push({ subscription, ranges: missingRanges.filter(({ kind }) => kind !== 'skipped') });
+    const plannedState = planRefresh(state, selection.range, maxFetch);
+    const ranges = plannedState.missingRanges.filter(({ kind }) => kind !== 'skipped');
+    plannedStates.push(plannedState);
+    requests.push({ subscription, ranges });
   }
+  await saveFetchStates(sql, plannedStates);
   return requests;
 }
 
@@ -57,7 +66,7 @@ export async function refreshGroups(
     subscriptions.map(({ rawName }) => rawName),
   );
   const requests = await database.runTransaction((sql) =>
-    planHeaderRequests(sql, serverId, selections),
+    planHeaderRequests(sql, serverId, subscriptions, selections),
   );
   const errors = await fetchHeaders(database, client, requests, onBatchStored);
   for (const { id, rawName } of subscriptions) {

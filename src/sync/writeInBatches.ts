@@ -1,11 +1,12 @@
 interface BatchOptions<Item> {
-  maxBatchSize: number;
+  /** Without it, a batch takes everything that arrives during the previous write. */
+  isBatchFull?(items: Item[]): boolean;
   writeBatch(items: Item[]): Promise<void>;
-  /** Calls `addItems` as items arrive. `addItems` throws once a write has failed. */
-  produceItems(
-    addItems: (items: Item[]) => void,
-    waitForWrites: () => Promise<void>,
-  ): Promise<void>;
+  /**
+   * Calls `addItem` as items arrive. It throws once a write has failed. For a full batch it returns
+   * a promise to await, which bounds the memory when the network is faster than the database.
+   */
+  produceItems(addItem: (item: Item) => Promise<void> | void): Promise<void>;
 }
 
 /**
@@ -13,33 +14,29 @@ interface BatchOptions<Item> {
  * batch. What arrived before `produceItems` failed is written before the error is thrown.
  */
 export async function writeInBatches<Item>(options: BatchOptions<Item>): Promise<void> {
-  const { maxBatchSize, writeBatch, produceItems } = options;
-  let openBatch: Item[] | null = null;
-  let lastWrite = Promise.resolve();
+  const { isBatchFull, writeBatch, produceItems } = options;
+  const unwrittenItems: Item[] = [];
+  let runningWrite = Promise.resolve();
+  let lastWrite = runningWrite;
   let writeError: unknown;
 
-  function scheduleBatch(): Item[] {
-    const batch: Item[] = [];
-    lastWrite = lastWrite.then(() => {
-      if (openBatch === batch) openBatch = null;
-      return writeBatch(batch);
-    });
+  function scheduleWrite(): void {
+    runningWrite = lastWrite;
+    lastWrite = runningWrite.then(() => writeBatch(unwrittenItems.splice(0)));
     lastWrite.catch((error: unknown) => {
       writeError = error;
     });
-    return batch;
   }
 
-  function addItems(items: Item[]): void {
+  function addItem(item: Item): Promise<void> | void {
     if (writeError) throw writeError;
-    for (const item of items) {
-      if (!openBatch || openBatch.length >= maxBatchSize) openBatch = scheduleBatch();
-      openBatch.push(item);
-    }
+    if (unwrittenItems.length === 0) scheduleWrite();
+    unwrittenItems.push(item);
+    if (isBatchFull?.(unwrittenItems)) return runningWrite;
   }
 
   try {
-    await produceItems(addItems, () => lastWrite);
+    await produceItems(addItem);
   } finally {
     await lastWrite;
   }

@@ -1,4 +1,5 @@
-import { buildThreads, type ThreadableHeader } from './buildThreads';
+import { buildThreads } from './buildThreads';
+import type { ThreadableHeader } from './createThreadTrees';
 
 /** Dates follow the order of `headers`. */
 function buildOutline(headers: (Partial<ThreadableHeader> & { messageId: string })[]): string[] {

@@ -1,12 +1,5 @@
+import { createThreadTrees, type ThreadableHeader, type ThreadNode } from './createThreadTrees';
 import { compareByDate, flattenThread } from './flattenThread';
-import { hasReplyPrefix, normalizeSubject } from './normalizeSubject';
-
-export interface ThreadableHeader {
-  messageId: string;
-  subject: string;
-  references: string[];
-  date: number;
-}
 
 export interface ThreadPosition {
   messageId: string;
@@ -15,98 +8,25 @@ export interface ThreadPosition {
   depth: number;
 }
 
-interface ThreadNode extends ThreadableHeader {
-  parent: ThreadNode | null;
-  children: ThreadNode[];
-  depth: number;
-}
-
-/** True for a reply that can be threaded only by its subject. */
-export function isSubjectOnlyReply({ references, subject }: ThreadableHeader): boolean {
-  return references.length === 0 && hasReplyPrefix(subject) && normalizeSubject(subject) !== '';
-}
-
-/** Returns the index of the last reference that is in `knownIds`, or -1. */
-export function findParentIndex(
-  { messageId, references }: ThreadableHeader,
-  knownIds: { has(messageId: string): boolean },
-): number {
-  return references.findLastIndex(
-    (reference) => reference !== messageId && knownIds.has(reference),
-  );
-}
-
-function createLinkedNodes(headers: ThreadableHeader[]): ThreadNode[] {
-  const nodesById = new Map<string, ThreadNode>();
-  for (const { messageId, subject, references, date } of headers) {
-    if (nodesById.has(messageId)) continue;
-    const node = { messageId, subject, references, date, parent: null, children: [], depth: 0 };
-    nodesById.set(messageId, node);
-  }
-  const nodes = [...nodesById.values()];
-  for (const node of nodes) {
-    const parentId = node.references[findParentIndex(node, nodesById)];
-    if (parentId !== undefined) node.parent = nodesById.get(parentId) ?? null;
-  }
-  return nodes;
-}
-
-/** Makes the earliest article of each reference cycle a root. */
-function breakCycles(nodes: ThreadNode[]): void {
-  const visitedNodes = new Set<ThreadNode>();
-  for (const startNode of nodes) {
-    const path: ThreadNode[] = [];
-    let node: ThreadNode | null = startNode;
-    while (node && !visitedNodes.has(node)) {
-      visitedNodes.add(node);
-      path.push(node);
-      node = node.parent;
-    }
-    const cycleStartIndex = node ? path.indexOf(node) : -1;
-    if (cycleStartIndex === -1) continue;
-    const [earliestNode] = path.slice(cycleStartIndex).sort(compareByDate);
-    if (earliestNode) earliestNode.parent = null;
-  }
-}
-
-/** Attaches each subject-only reply to the earliest root with the same normalised subject. */
-function linkBySubject(nodes: ThreadNode[]): void {
-  const replies = nodes.filter(isSubjectOnlyReply).sort(compareByDate);
-  if (replies.length === 0) return;
-  const roots = nodes.filter((node) => !node.parent && !isSubjectOnlyReply(node));
-  const rootsBySubject = new Map<string, ThreadNode>();
-  for (const node of [...roots.sort(compareByDate), ...replies]) {
-    const subjectKey = normalizeSubject(node.subject);
-    const root = rootsBySubject.get(subjectKey);
-    if (!root) rootsBySubject.set(subjectKey, node);
-    else if (isSubjectOnlyReply(node)) node.parent = root;
-  }
-}
-
 function createThread(root: ThreadNode) {
-  const positions: ThreadPosition[] = [];
+  const positions = new Map<ThreadNode | null, ThreadPosition>();
   let latestDate = root.date;
   for (const node of flattenThread(root, ({ children }) => children)) {
-    node.depth = node.parent ? node.parent.depth + 1 : 0;
+    const parent = positions.get(node.parent);
     latestDate = Math.max(latestDate, node.date);
-    positions.push({
+    positions.set(node, {
       messageId: node.messageId,
       rootId: root.messageId,
-      parentId: node.parent?.messageId ?? null,
-      depth: node.depth,
+      parentId: parent?.messageId ?? null,
+      depth: parent ? parent.depth + 1 : 0,
     });
   }
-  return { messageId: root.messageId, date: latestDate, positions };
+  return { messageId: root.messageId, date: latestDate, positions: [...positions.values()] };
 }
 
 /** Returns each article once, in display order: threads by latest activity, replies by date. */
 export function buildThreads(headers: ThreadableHeader[]): ThreadPosition[] {
-  const nodes = createLinkedNodes(headers);
-  breakCycles(nodes);
-  linkBySubject(nodes);
-  for (const node of nodes) node.parent?.children.push(node);
-  return nodes
-    .filter((node) => !node.parent)
+  return createThreadTrees(headers)
     .map(createThread)
     .sort((first, second) => compareByDate(second, first))
     .flatMap((thread) => thread.positions);

@@ -3,7 +3,7 @@ import type { Sql } from '../../../src/database/Database';
 import { listUnsentDrafts } from '../../../src/database/drafts';
 import { listGroupInfos } from '../../../src/database/groupInfos';
 import { queryHeaders } from '../../../src/database/headers';
-import { listMissingRanges } from '../../../src/database/missingRanges';
+import { getFetchState } from '../../../src/database/fetchStates';
 import { listServers } from '../../../src/database/servers';
 import { listSubscriptions } from '../../../src/database/subscriptions';
 import { convertToByteString } from '../../../src/primitives/byteString';
@@ -30,7 +30,7 @@ async function readSubscriptions(sql: Sql, serverId: string) {
     (await listSubscriptions(sql, serverId)).map(
       async ({ serverId, lastFetchedAt, ...fields }) => ({
         ...fields,
-        missingRanges: await listMissingRanges(sql, fields.id),
+        missingRanges: (await getFetchState(sql, fields.id)).missingRanges,
       }),
     ),
   );
