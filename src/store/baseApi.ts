@@ -1,3 +1,4 @@
+import { freeze } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import type { Database } from '../database/Database';
 import { convertToFailure, type Failure } from '../primitives/AppError';
@@ -42,7 +43,8 @@ export function createServicesQuery<Argument, Result>(
 ) {
   return async (argument: Argument, { extra }: BaseQueryApi) => {
     try {
-      return { data: await read(extra as Services, argument) };
+      // Immer traverses every row of a result that is not frozen.
+      return { data: freeze(await read(extra as Services, argument)) };
     } catch (error) {
       return { error: convertToFailure(error) };
     }

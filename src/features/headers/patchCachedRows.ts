@@ -73,7 +73,10 @@ export function patchCachedRows(headerIds: number[]): AppThunk {
         updateQueryData('listThreadHeaders', rootId, (rows) => replaceRows(rows, getHeader)),
       );
     }
-    for (const header of headers) dispatch(updateQueryData('getHeader', header.id, () => header));
+    for (const headerId of selectCachedArgsForQuery(getState(), 'getHeader')) {
+      const header = headersById.get(headerId);
+      if (header) dispatch(updateQueryData('getHeader', headerId, () => header));
+    }
     dispatch(invalidateTags(['Count']));
   };
 }
