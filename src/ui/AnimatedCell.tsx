@@ -1,6 +1,6 @@
 import { createContext, use, type Ref } from 'react';
 import type { View, ViewProps } from 'react-native';
-import Animated, { cubicBezier, FadeIn } from 'react-native-reanimated';
+import Animated, { cubicBezier, FadeIn, FadeOut } from 'react-native-reanimated';
 import { motion } from './tokens';
 
 // FlashList positions a cell in several passes. Unlike a layout animation, a transition continues
@@ -13,18 +13,23 @@ const SLIDE_TRANSITION = {
 // Reanimated records a transition's start value only while the style declares a transition.
 const INSTANT_TRANSITION = { transitionProperty: 'top', transitionDuration: 0 } as const;
 const FADE_IN = FadeIn.duration(motion.pagingMs);
+const FADE_OUT = FadeOut.duration(motion.fadeMs);
 
 /** False during scrolling, when a recycled cell must jump to its new position. */
 export const IsListAnimatingContext = createContext(false);
+/** True in the render before an animated change, the last in which a removed cell gets props. */
+export const IsListChangePendingContext = createContext(false);
 
-/** A FlashList cell that fades in when it is added and slides when it is displaced. */
+/** A FlashList cell that fades when it is added or removed, and slides when it is displaced. */
 export function AnimatedCell({ style, ...viewProps }: ViewProps & { ref?: Ref<View> }) {
   const isAnimating = use(IsListAnimatingContext);
+  const isChangePending = use(IsListChangePendingContext);
   return (
     <Animated.View
       {...viewProps}
       entering={isAnimating ? FADE_IN : undefined}
-      style={[style, isAnimating ? SLIDE_TRANSITION : INSTANT_TRANSITION]}
+      exiting={isChangePending ? FADE_OUT : undefined}
+      style={[style, isAnimating && !isChangePending ? SLIDE_TRANSITION : INSTANT_TRANSITION]}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ThreadScope } from '../../database/threads';
+import { IsListChangePendingContext } from '../../ui/AnimatedCell';
 import { List } from '../../ui/List';
 import { CARD_GAP } from '../../ui/tokens';
 import { useListAnimation } from '../../ui/useListAnimation';
@@ -38,8 +39,8 @@ export function ThreadedList({
   const { data, currentData, error, hasNextPage, fetchNextPage } =
     useListThreadsInfiniteQuery(scope);
   const runAction = useRunAction();
-  const { listRef, isAnimating, prepareAnimation } = useListAnimation<ThreadItem>();
-  const { headersByRootId, toggleThread } = useExpandedThreads(prepareAnimation);
+  const { listRef, isChangePending, isAnimating, animateChange } = useListAnimation<ThreadItem>();
+  const { headersByRootId, toggleThread } = useExpandedThreads(animateChange);
   const onSwipe = useCallback(
     (rootId: number) => {
       void toggleThread(rootId);
@@ -71,7 +72,7 @@ export function ThreadedList({
   const rowHandlers = { onOpen, onOpenMenu: setMenuHeaderId, onToggle: toggleThread, onSwipe };
   const hasReplies = items.some((item) => item.kind === 'thread' && item.thread.replyCount > 0);
   return (
-    <>
+    <IsListChangePendingContext value={isChangePending}>
       <List
         ref={listRef}
         testID="thread-list"
@@ -111,7 +112,7 @@ export function ThreadedList({
       />
       {menuItem?.kind === 'thread' && <ThreadMenu thread={menuItem.thread} onClose={closeMenu} />}
       {menuItem?.kind === 'reply' && <ReplyMenu header={menuItem.header} onClose={closeMenu} />}
-    </>
+    </IsListChangePendingContext>
   );
 }
 

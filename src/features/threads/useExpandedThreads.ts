@@ -6,10 +6,10 @@ import { headersApi } from '../headers/headersApi';
 const { listThreadHeaders } = headersApi.endpoints;
 
 /**
- * Tracks which threads are expanded and keeps their headers loaded. `onBeforeChange` runs
- * directly before the render that adds or removes a thread's headers.
+ * Tracks which threads are expanded and keeps their headers loaded. `applyChange` must call the
+ * function that it receives, which adds or removes a thread's headers.
  */
-export function useExpandedThreads(onBeforeChange: () => void) {
+export function useExpandedThreads(applyChange: (updateData: () => void) => void) {
   const dispatch = useAppDispatch();
   const [queriesByRootId] = useState(() => new Map<number, { unsubscribe(): void }>());
   const [rootIds, setRootIds] = useState<number[]>([]);
@@ -29,10 +29,9 @@ export function useExpandedThreads(onBeforeChange: () => void) {
         queriesByRootId.set(rootId, query);
         await query;
       }
-      onBeforeChange();
-      setRootIds([...queriesByRootId.keys()]);
+      applyChange(() => setRootIds([...queriesByRootId.keys()]));
     },
-    [dispatch, queriesByRootId, onBeforeChange],
+    [dispatch, queriesByRootId, applyChange],
   );
 
   const selectors = useMemo(() => rootIds.map((id) => listThreadHeaders.select(id)), [rootIds]);
