@@ -54,4 +54,8 @@ test('Group browser of a new server', async ({ app, fakeServer, listener, captur
 
   await app.tapButtons(/^alt\.comp\.hardware/, /^Expand thread/);
   await captureState('threads-extreme-text');
+
+  await app.getField('Search').fill('apology');
+  await app.getText(/^apology$/).waitFor();
+  await captureState('threads-late-match');
 });

@@ -5,12 +5,14 @@ import { Card } from '../../ui/Card';
 import { formatListDate } from '../../ui/format';
 import { HighlightedText } from '../../ui/HighlightedText';
 import { CONTROL_MAX_SCALE, Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { CARD_GAP, GUTTER } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { getDirectionStyle } from '../articleBody/getDirectionStyle';
 import { getSenderLabel, getSubjectLabel } from '../headers/headerLabels';
 import { UnreadDot } from '../headers/HeaderMarks';
 import { SenderAvatar } from '../headers/SenderAvatar';
+import { getSubjectExcerpt, SUBJECT_LINE_COUNT } from '../threads/getSubjectExcerpt';
 
 interface ExcerptCardProps {
   article: Pick<
@@ -30,7 +32,8 @@ interface ExcerptCardProps {
 
 /** The card of a list that spans groups: sender, group, date, subject and two lines of text. */
 export function ExcerptCard(props: ExcerptCardProps) {
-  const { article, excerpt, searchText, label, marks, note, onPress } = props;
+  const { article, excerpt, searchText = '', label, marks, note, onPress } = props;
+  const { isLargeText } = useTheme();
   return (
     <Card style={styles.card}>
       <Touchable
@@ -63,11 +66,11 @@ export function ExcerptCard(props: ExcerptCardProps) {
           {!article.isRead && <UnreadDot isRead={false} />}
         </View>
         <HighlightedText
-          text={getSubjectLabel(article)}
+          text={getSubjectExcerpt(getSubjectLabel(article), searchText, isLargeText)}
           searchText={searchText}
           font={article.isRead ? 'medium' : 'bold'}
           color={article.isRead ? 'muted' : 'text'}
-          numberOfLines={3}
+          numberOfLines={SUBJECT_LINE_COUNT}
           style={getDirectionStyle(article.subject)}
         />
         {excerpt !== '' && (

@@ -1,5 +1,6 @@
 import { collapseWhitespace } from '../../primitives/collapseWhitespace';
 import { findSearchMatch } from '../../primitives/findSearchMatch';
+import { trimBeforeMatch } from '../../ui/trimBeforeMatch';
 import { parseLine, type BodyLine } from '../articleBody/bodyLine';
 import { isAttribution } from '../articleBody/isAttribution';
 import { removeSignature } from '../articleBody/signature';
@@ -11,7 +12,7 @@ const MAX_CONTEXT_LENGTH = 24;
 const MAX_PARSED_LINE_COUNT = 1000;
 
 const ATTRIBUTION_LINE_COUNTS = [3, 2, 1];
-const SPLIT_SURROGATE = /^[\uDC00-\uDFFF]|[\uD800-\uDBFF]$/g;
+const HIGH_SURROGATE_AT_END = /[\uD800-\uDBFF]$/;
 
 /** Removes the blank lines and an attribution such as "Ana wrote:" from the end of `lines`. */
 function trimAttribution(lines: BodyLine[]): void {
@@ -31,19 +32,15 @@ function getUnquotedText(text: string): string {
   return unquotedLines.map((line) => line.text).join('\n');
 }
 
-function sliceExcerpt(line: string, startIndex: number): string {
-  return line.slice(startIndex, startIndex + MAX_EXCERPT_LENGTH).replace(SPLIT_SURROGATE, '');
+function truncateExcerpt(line: string): string {
+  return line.slice(0, MAX_EXCERPT_LENGTH).replace(HIGH_SURROGATE_AT_END, '');
 }
 
 function findMatchExcerpt(text: string, searchText: string): string | undefined {
   if (searchText === '') return undefined;
   const line = collapseWhitespace(text);
   const match = findSearchMatch(line, collapseWhitespace(searchText));
-  if (!match) return undefined;
-  const contextIndex = match.startIndex - MAX_CONTEXT_LENGTH;
-  if (contextIndex <= 0) return sliceExcerpt(line, 0);
-  const firstWordOffset = line.slice(contextIndex, match.startIndex).indexOf(' ') + 1;
-  return `…${sliceExcerpt(line, contextIndex + firstWordOffset)}`;
+  return match && truncateExcerpt(trimBeforeMatch(line, match.startIndex, MAX_CONTEXT_LENGTH));
 }
 
 /**
@@ -55,6 +52,6 @@ export function createExcerpt(text: string, searchText = ''): string {
   return (
     findMatchExcerpt(unquotedText, searchText) ??
     findMatchExcerpt(text, searchText) ??
-    sliceExcerpt(collapseWhitespace(unquotedText), 0)
+    truncateExcerpt(collapseWhitespace(unquotedText))
   );
 }

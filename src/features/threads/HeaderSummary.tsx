@@ -13,6 +13,7 @@ import { GUTTER } from '../../ui/tokens';
 import { getSenderLabel, getSubjectLabel } from '../headers/headerLabels';
 import { HeaderMarks } from '../headers/HeaderMarks';
 import { SenderAvatar } from '../headers/SenderAvatar';
+import { getSubjectExcerpt, SUBJECT_LINE_COUNT } from './getSubjectExcerpt';
 
 interface HeaderSummaryProps {
   header: ArticleHeader;
@@ -32,11 +33,12 @@ interface HeaderSummaryProps {
 
 /** The subject, sender and date of a top-level row. */
 export function HeaderSummary(props: HeaderSummaryProps) {
-  const { header, isUnread, isFavourite, searchField, searchText, badge, children } = props;
+  const { header, isUnread, isFavourite, searchField, searchText = '', badge, children } = props;
   const { isLargeText, isNarrow } = useTheme();
   // An own header also has the "You" chip on its sender line.
   const isDateBelow = isLargeText || (isNarrow && header.isOwn);
   const date = formatListDate(header.date);
+  const subjectSearchText = searchField === 'subject' ? searchText : '';
   return (
     <View style={styles.summary}>
       {props.showsGroupName && (
@@ -46,11 +48,11 @@ export function HeaderSummary(props: HeaderSummaryProps) {
       )}
       <View style={styles.subjectLine}>
         <HighlightedText
-          text={getSubjectLabel(header)}
-          searchText={searchField === 'subject' ? searchText : ''}
+          text={getSubjectExcerpt(getSubjectLabel(header), subjectSearchText, isLargeText)}
+          searchText={subjectSearchText}
           font={isUnread ? 'bold' : 'medium'}
           color={isUnread ? 'text' : 'muted'}
-          numberOfLines={3}
+          numberOfLines={SUBJECT_LINE_COUNT}
           style={styles.subject}
         />
         <View style={styles.badge}>
