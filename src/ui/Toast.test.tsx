@@ -3,14 +3,29 @@ import { advanceTime, renderApp } from '../../test/support/renderApp';
 import { createEmptyContext } from '../../test/support/testContext';
 import { showToastWhilePending } from './Toast';
 
-test('a slow task shows its title until it settles', async () => {
+const SLOW_TASK_MS = 20_000;
+
+async function startSlowTask(): Promise<void> {
   await renderApp(await createEmptyContext());
-  void showToastWhilePending('Deleting…', new Promise((resolve) => setTimeout(resolve, 1000)));
+  const task = new Promise((resolve) => setTimeout(resolve, SLOW_TASK_MS));
+  void showToastWhilePending('Deleting…', task);
+}
 
+test('a slow task shows its title for as long as it runs', async () => {
+  await startSlowTask();
   await advanceTime(500);
+
+  await advanceTime(SLOW_TASK_MS / 2);
+
   expect(screen.getByText('Deleting…')).toBeOnTheScreen();
+});
 
+test('the title of a slow task is hidden when the task settles', async () => {
+  await startSlowTask();
   await advanceTime(500);
+
+  await advanceTime(SLOW_TASK_MS);
+
   expect(screen.queryByText('Deleting…')).not.toBeOnTheScreen();
 });
 

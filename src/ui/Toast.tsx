@@ -26,13 +26,15 @@ interface ToastOptions {
   title: string;
   message?: string;
   kind?: keyof typeof KINDS;
+  /** Stays until it is hidden or replaced. */
+  isPersistent?: boolean;
   action?: { label: string; onPress(): void };
 }
 
 export function showToast(options: ToastOptions): void {
-  const { title, message, action } = options;
+  const { title, message, action, isPersistent } = options;
   const visibilityTime = action || message ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  Toast.show({ type: 'default', props: options, visibilityTime });
+  Toast.show({ type: 'default', props: options, visibilityTime, autoHide: !isPersistent });
   AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
 }
 
@@ -41,7 +43,7 @@ export async function showToastWhilePending<Result>(title: string, task: Promise
   let isShown = false;
   const timer = setTimeout(() => {
     isShown = true;
-    showToast({ kind: 'info', title });
+    showToast({ kind: 'info', title, isPersistent: true });
   }, PENDING_DELAY_MS);
   try {
     return await task;
