@@ -15,6 +15,9 @@ import { HeaderMarks } from '../headers/HeaderMarks';
 import { SenderAvatar } from '../headers/SenderAvatar';
 import { getSubjectExcerpt, SUBJECT_LINE_COUNT } from './getSubjectExcerpt';
 
+const AVATAR_SIZE = 22;
+const SENDER_LINE_GAP = 6;
+
 interface HeaderSummaryProps {
   header: ArticleHeader;
   isUnread: boolean;
@@ -27,7 +30,7 @@ interface HeaderSummaryProps {
   searchText?: string;
   /** Follows the subject. */
   badge: ReactNode;
-  /** Follows the sender and the date. */
+  /** Follows the sender and the date when they share a line. */
   children?: ReactNode;
 }
 
@@ -61,20 +64,23 @@ export function HeaderSummary(props: HeaderSummaryProps) {
         </View>
       </View>
       <View style={styles.senderLine}>
-        <SenderAvatar sender={header} size={22} />
-        <View style={isDateBelow ? styles.stackedSender : styles.sender}>
-          <HighlightedText
-            text={getSenderLabel(header)}
-            searchText={searchField === 'sender' ? searchText : ''}
+        <SenderAvatar sender={header} size={AVATAR_SIZE} />
+        <HighlightedText
+          text={getSenderLabel(header)}
+          searchText={searchField === 'sender' ? searchText : ''}
+          variant="metadata"
+          color="muted"
+          numberOfLines={1}
+          style={styles.senderName}
+        />
+        {!isDateBelow && (
+          <Text
             variant="metadata"
             color="muted"
             numberOfLines={1}
-            style={styles.senderName}
-          />
-          <Text variant="metadata" color="muted" numberOfLines={1} style={styles.date}>
-            {isDateBelow ? date : `· ${date}`}
-          </Text>
-        </View>
+            style={styles.inlineDate}
+          >{`· ${date}`}</Text>
+        )}
         <HeaderMarks
           isOwn={header.isOwn}
           isFavourite={isFavourite}
@@ -83,8 +89,13 @@ export function HeaderSummary(props: HeaderSummaryProps) {
         {header.isFiltered && (
           <Icon icon={SpeakerSlashIcon} size={14} color="muted" weight="fill" />
         )}
-        {children}
+        {!isDateBelow && children}
       </View>
+      {isDateBelow && (
+        <Text variant="metadata" color="muted" numberOfLines={1} style={styles.stackedDate}>
+          {date}
+        </Text>
+      )}
     </View>
   );
 }
@@ -94,9 +105,8 @@ const styles = StyleSheet.create({
   subjectLine: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
   subject: { flex: 1, minWidth: 0 },
   badge: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 22 },
-  senderLine: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 24 },
-  sender: { flexDirection: 'row', flexShrink: 1, gap: 4 },
-  stackedSender: { flexShrink: 1 },
+  senderLine: { flexDirection: 'row', alignItems: 'center', gap: SENDER_LINE_GAP, minHeight: 24 },
   senderName: { flexShrink: 1, textAlign: 'left' },
-  date: { flexShrink: 0 },
+  inlineDate: { flexShrink: 0, marginLeft: -2 },
+  stackedDate: { marginLeft: AVATAR_SIZE + SENDER_LINE_GAP, marginBottom: 3 },
 });
