@@ -1,15 +1,17 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatNumber } from './format';
 import { CONTROL_MAX_SCALE, Text } from './Text';
-import { createStyles } from './theme';
+import { useTheme } from './theme';
 import { radii } from './tokens';
 
 /** Shows nothing for a count of zero. */
 export function CountBadge({ count }: { count: number }) {
-  const styles = useStyles();
+  const { colors, isLargeText } = useTheme();
   if (count === 0) return null;
   return (
-    <View style={styles.badge}>
+    <View
+      style={[styles.badge, isLargeText && styles.largeBadge, { backgroundColor: colors.accent }]}
+    >
       <Text variant="badge" color="onAccent" maxScale={CONTROL_MAX_SCALE}>
         {formatNumber(count)}
       </Text>
@@ -17,13 +19,14 @@ export function CountBadge({ count }: { count: number }) {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   badge: {
     minWidth: 22,
     alignItems: 'center',
     paddingVertical: 3,
     paddingHorizontal: 7,
     borderRadius: radii.pill,
-    backgroundColor: colors.accent,
   },
-}));
+  // Keeps a badge of one digit round at CONTROL_MAX_SCALE.
+  largeBadge: { minWidth: 27 },
+});

@@ -6,6 +6,9 @@ import { Icon } from './Icon';
 import { GUTTER, type ColorName, type FontName } from './tokens';
 import { Touchable } from './Touchable';
 
+// Groups often differ only in their last component, which large text moves to a late line.
+const MAX_DOTTED_TITLE_LINE_COUNT = 8;
+
 export interface ListRowContentProps {
   title: string;
   titleFont?: FontName;
@@ -15,7 +18,7 @@ export interface ListRowContentProps {
   subtitleColor?: ColorName;
   /** Highlighted in the title and the subtitle. */
   searchText?: string;
-  /** Limits the title and the subtitle. By default both wrap freely. */
+  /** Limits the subtitle, and a title that does not wrap at dots. By default both wrap freely. */
   maxLineCount?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -34,7 +37,8 @@ export function ListRowContent(props: ListRowContentProps) {
           font={props.titleFont}
           color={props.titleColor}
           wrapsAtDots={props.titleWrapsAtDots}
-          numberOfLines={maxLineCount}
+          numberOfLines={props.titleWrapsAtDots ? MAX_DOTTED_TITLE_LINE_COUNT : maxLineCount}
+          style={styles.title}
         />
         {subtitle ? (
           <HighlightedText
@@ -74,4 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
   },
   texts: { flex: 1 },
+  // A right-to-left title stays above its subtitle.
+  title: { textAlign: 'left' },
 });

@@ -8,6 +8,8 @@ import { describeGroupStatus } from '../groups/describeGroupStatus';
 import { addSubscription } from '../groups/groupActions';
 import { useUnsubscribe } from '../groups/useUnsubscribe';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** The water marks give an upper bound: cancelled and expired articles leave gaps. */
 function describeArticleEstimate({ low, high }: GroupInfo): string {
   const articleCount = high - Math.max(low, 1) + 1;
@@ -33,7 +35,7 @@ export const GroupInfoRow = memo(function GroupInfoRow(props: GroupInfoRowProps)
       subtitle={joinDetails(
         describeGroupStatus(group.status),
         group.description,
-        describeArticleEstimate(group),
+        describeArticleEstimate(group).replace(' ', NO_BREAK_SPACE),
       )}
       searchText={filterText}
       maxLineCount={3}

@@ -35,7 +35,7 @@ export function ServerSummary({
     <View style={styles.summary}>
       <ServerAvatar server={server} />
       <View style={styles.texts}>
-        <Text role="heading" variant="title" maxScale={CONTROL_MAX_SCALE} numberOfLines={1}>
+        <Text role="heading" variant="title" maxScale={CONTROL_MAX_SCALE} numberOfLines={2}>
           {server.name}
         </Text>
         <Text variant="metadata" color="muted" maxScale={CONTROL_MAX_SCALE}>

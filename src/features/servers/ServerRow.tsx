@@ -11,6 +11,7 @@ import { Chevron } from '../../ui/ListRow';
 import { RevealRow } from '../../ui/RevealRow';
 import { RowButton } from '../../ui/RowButton';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { describeFailure } from '../errors/describeFailure';
 import { useRunAction } from '../errors/useRunAction';
 import { dismissHint } from '../hints/hintActions';
@@ -22,6 +23,8 @@ export function ServerRow({ server }: { server: Server }) {
   const runAction = useRunAction();
   const confirmServerDeletion = useDeleteServer();
   const failure = useAppSelector((state) => state.refresh.failuresByServerId[server.id]);
+  const { isLargeText } = useTheme();
+  const verificationNote = !server.isVerified && 'Not verified';
   const failureTitle = failure && describeFailure(failure).title;
   const actions = [
     { label: 'Edit', icon: PencilSimpleIcon, onPress: () => openServerForm(server.id) },
@@ -53,9 +56,14 @@ export function ServerRow({ server }: { server: Server }) {
           <View style={styles.hostLine}>
             {server.useTls && <Icon icon={LockSimpleIcon} size={12} color="muted" weight="fill" />}
             <Text variant="secondary" color="muted" numberOfLines={1} style={styles.texts}>
-              {joinDetails(server.host, !server.isVerified && 'Not verified')}
+              {joinDetails(server.host, !isLargeText && verificationNote)}
             </Text>
           </View>
+          {isLargeText && verificationNote && (
+            <Text variant="secondary" color="muted">
+              {verificationNote}
+            </Text>
+          )}
           {failure && (
             <Text variant="metadata" color={failure.code === 'offline' ? 'amber' : 'red'}>
               {failureTitle}
