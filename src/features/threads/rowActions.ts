@@ -1,4 +1,4 @@
-import { ChatsIcon } from 'phosphor-react-native/src/icons/Chats';
+import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
 import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
@@ -24,7 +24,7 @@ export interface RowHandlers {
 function createConversationAction(headerId: number): MenuItem {
   return {
     label: 'Read as conversation',
-    icon: ChatsIcon,
+    icon: ChatsCircleIcon,
     onPress: () => openConversation(headerId),
   };
 }
