@@ -25,7 +25,7 @@ test('a thread whose bodies arrive late', async ({ app, page, fakeServer, captur
   await captureState('conversation');
 
   await app.getButton('Options for message from Bo').first().tap();
-  await captureState('conversation-post-menu');
+  await captureState('conversation-article-menu');
 
   await app.tapButtons('Add favourite', 'Conversation options', 'Mute thread');
   await app.getText('This thread is muted').waitFor();

@@ -11,6 +11,13 @@ async function openArticle(app: PreviewApp, subject: string): Promise<void> {
   await app.tapButtons(new RegExp(`^${subject}`));
 }
 
+/** Runs in the page. The preview shares a file by clicking a download link. */
+function rejectFileSharing() {
+  HTMLAnchorElement.prototype.click = () => {
+    throw new Error('File sharing is unavailable');
+  };
+}
+
 test('attachments and HTML', async ({ app, page, captureState }) => {
   await openFormatsGroup(app);
   await openArticle(app, 'Three pictures');
@@ -19,6 +26,11 @@ test('attachments and HTML', async ({ app, page, captureState }) => {
 
   await app.tapButtons('Open picture sunset.png');
   await captureState('message-picture-viewer');
+
+  await page.evaluate(rejectFileSharing);
+  await app.tapButtons('Share');
+  await app.getText('Cannot share this picture').waitFor();
+  await captureState('message-picture-share-failed');
 
   await app.tapButtons('Close picture', 'Back');
   await openArticle(app, 'A picture that was damaged');

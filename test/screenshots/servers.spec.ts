@@ -1,3 +1,4 @@
+import { setDatabaseMode } from '../e2e/support/setDatabaseMode';
 import { test } from './support/fixtures';
 
 const EXTRA_SERVER_NAMES = [
@@ -6,7 +7,7 @@ const EXTRA_SERVER_NAMES = [
   'خادم الأخبار',
 ];
 
-test('Servers with several servers', async ({ app, listener, captureState }) => {
+test('Servers with several servers', async ({ app, page, listener, captureState }) => {
   await app.launchApp();
   for (const name of EXTRA_SERVER_NAMES) {
     await app.tapButtons('Add server');
@@ -23,6 +24,26 @@ test('Servers with several servers', async ({ app, listener, captureState }) => 
   await app.tapButtons('Delete');
   await app.getButton('Delete server').waitFor();
   await captureState('servers-delete-confirmation');
+
+  await setDatabaseMode(page, 'stalled');
+  await app.tapButtons('Delete server');
+  await app.getText('Deleting…').waitFor();
+  await captureState('servers-deleting');
+});
+
+test('Servers with drafts', async ({ app, captureState }) => {
+  await app.launchApp();
+  await app.tapButtons(/^Example News/, /^sci\.astro\.amateur/, 'Compose');
+  await app.getField('Subject').fill('Rings at last');
+  await app.tapButtons('Back', 'Keep draft', 'Compose');
+  await app.getField('Subject').fill('Which eyepiece shows the Cassini division best?');
+  await app.getField('Message').fill('Is 6 mm too much?');
+  await app.setOffline(true);
+  await app.tapButtons('Send');
+  await app.getText('back online').waitFor();
+  await app.launchApp();
+  await app.getText(/^Not sent/).waitFor();
+  await captureState('servers-drafts');
 });
 
 test('Servers when the database fails to open', async ({ app, page, captureState }) => {

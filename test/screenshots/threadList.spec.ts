@@ -1,7 +1,8 @@
+import { setDatabaseMode } from '../e2e/support/setDatabaseMode';
 import { formatArticle } from '../fakes/formatArticle';
 import { test } from './support/fixtures';
 
-test('Thread list and its filters', async ({ app, captureState }) => {
+test('Thread list and its filters', async ({ app, page, captureState }) => {
   await app.launchApp();
   await app.tapButtons(/^Example News/, /^sci\.astro\.amateur/);
   await app.getControl('tab', 'Favourites').tap();
@@ -28,7 +29,12 @@ test('Thread list and its filters', async ({ app, captureState }) => {
   await app.getText(/^Showing messages from/).waitFor();
   await captureState('threads-offline');
 
+  await setDatabaseMode(page, 'stalled');
   await app.tapButtons('Mark group read');
+  await app.getText('Marking read…').waitFor();
+  await captureState('threads-marking-read');
+
+  await setDatabaseMode(page, 'normal');
   await app.getControl('tab', 'Unread').tap();
   await app.getHeading('No unread messages').waitFor();
   await captureState('threads-no-unread');
