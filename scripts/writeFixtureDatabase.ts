@@ -22,7 +22,6 @@ import { removeReadHeaders } from '../src/database/removedArticles';
 import { getServer, setGroupListFetchedAt, upsertServer } from '../src/database/servers';
 import { requireFirstRow } from '../src/database/statements';
 import {
-  getEffectiveCharset,
   getSubscription,
   setCharsetOverride,
   setRefreshResults,
@@ -95,11 +94,9 @@ async function insertHeaders(database: Database, subscriptionId: number): Promis
   );
   const state = await getFetchState(database, subscriptionId);
   await saveFetchStates(database, [planRefresh(state, { low: 1, high: 19 }, 9)]);
-  const charset = getEffectiveCharset(await getSubscription(database, subscriptionId));
-  const headers = decodeOverviews(overviews, charset);
-  await storeFetchedRanges(database, [
-    { subscriptionId, range: { low: 11, high: 16 }, headers, charset },
-  ]);
+  const subscription = await getSubscription(database, subscriptionId);
+  const headers = decodeOverviews(subscription, overviews);
+  await storeFetchedRanges(database, [{ subscription, range: { low: 11, high: 16 }, headers }]);
   await addReadRanges(database, subscriptionId, [
     { low: 11, high: 11 },
     { low: 19, high: 19 },

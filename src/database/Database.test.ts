@@ -21,13 +21,13 @@ test('a failed transaction rolls back its own writes and not a concurrent one', 
   expect(await database.runQuery('SELECT name FROM items')).toEqual([{ name: 'outside' }]);
 });
 
-test('a transaction that waits for an idle queue lets a sequence of queries finish', async () => {
+test('a write that waits for an idle queue lets a sequence of queries finish', async () => {
   const database = await createDatabase();
   const listItems = () => database.runQuery('SELECT name FROM items');
 
   const [items] = await Promise.all([
     listItems().then(listItems),
-    database.runTransactionWhenIdle((sql) => sql.runQuery("INSERT INTO items VALUES ('batch')")),
+    database.waitUntilIdle().then(() => database.runQuery("INSERT INTO items VALUES ('batch')")),
   ]);
 
   expect(items).toEqual([]);

@@ -47,13 +47,15 @@ export class Database implements Sql {
     return this.enqueueTask(() => this.executeTransaction(task));
   }
 
-  /** For one batch of a long write. Otherwise each query of a screen would wait for one batch. */
-  runTransactionWhenIdle<Result>(task: Transaction<Result>): Promise<Result> {
+  /**
+   * Resolves in a later task, when no query is waiting. A long write calls it before each step,
+   * because each query of a screen would otherwise wait for one step.
+   */
+  waitUntilIdle(): Promise<void> {
     return this.idleWaiterQueue.enqueueTask(async () => {
       // While this query runs, a caller whose own query has just ended can enqueue its next one.
       do await this.runQuery('SELECT 1 WHERE FALSE');
       while (!this.queue.isIdle());
-      return this.runTransaction(task);
     });
   }
 

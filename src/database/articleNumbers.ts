@@ -44,8 +44,7 @@ export async function clearArticleNumbers(sql: Sql, subscriptionId: number): Pro
 
 export function updateArticleNumbers(
   sql: Sql,
-  subscriptionId: number,
-  articles: NumberedArticle[],
+  articles: (NumberedArticle & { subscriptionId: number })[],
 ) {
   return runWithRows(
     sql,
@@ -54,6 +53,10 @@ export function updateArticleNumbers(
       UPDATE headers SET article_number = input.article_number FROM input
       WHERE headers.message_id = input.message_id
         AND headers.subscription_id = input.subscription_id AND input.article_number IS NOT NULL`,
-    articles.map(({ messageId, articleNumber }) => [subscriptionId, messageId, articleNumber]),
+    articles.map(({ subscriptionId, messageId, articleNumber }) => [
+      subscriptionId,
+      messageId,
+      articleNumber,
+    ]),
   );
 }

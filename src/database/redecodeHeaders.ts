@@ -55,6 +55,6 @@ export async function redecodeHeaders(sql: Sql, subscriptionId: number): Promise
      WHERE subscription_id = ? AND is_subject_only_reply`,
     [subscriptionId],
   );
-  await rebuildThreads(sql, subscriptionId, rootIds);
+  await rebuildThreads(sql, rootIds);
   await deleteBodyTexts(sql, subscription);
 }

@@ -35,6 +35,6 @@ export async function removeReadHeaders(
      WHERE headers.id IN ${JSON_LIST}`,
     [JSON.stringify(headerIds)],
   );
-  await deleteHeaders(sql, subscriptionId, headerIds);
+  await deleteHeaders(sql, headerIds);
   return headerIds.length;
 }

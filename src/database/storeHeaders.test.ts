@@ -4,7 +4,7 @@ import { splitIntoBatches } from '../primitives/splitIntoBatches';
 import { buildThreads, type ThreadPosition } from '../threading/buildThreads';
 import type { ArticleHeader } from './headers';
 import { decodeHeaderFields } from './headerText';
-import type { NewHeader } from './planHeaderChanges';
+import type { NewHeader } from './insertHeaderRows';
 import { deleteHeaders, storeHeaders } from './storeHeaders';
 import { getSubscription } from './subscriptions';
 
@@ -20,7 +20,7 @@ const headerLists = fc.uniqueArray(
       subject: fc.constantFrom('One', 'Re: One', 'Two', 'Re: Two', 'Re:'),
       date: fc.nat(5),
     })
-    .map((fields): NewHeader => ({
+    .map((fields): Omit<NewHeader, 'subscriptionId'> => ({
       ...fields,
       text: decodeHeaderFields(fields.subject, 'ana@example.org', 'utf-8'),
       articleNumber: null,
@@ -32,12 +32,12 @@ const headerLists = fc.uniqueArray(
 );
 const batchSizes = fc.integer({ min: 1, max: 4 });
 
-async function storeInBatches(headers: NewHeader[], batchSize: number) {
+async function storeInBatches(headers: Omit<NewHeader, 'subscriptionId'>[], batchSize: number) {
   const context = await createGroupContext();
-  for (const batch of splitIntoBatches(headers, batchSize)) {
-    await context.database.runTransaction((sql) =>
-      storeHeaders(sql, new Map([[context.subscriptionId, batch]])),
-    );
+  const { subscriptionId } = context;
+  const groupHeaders = headers.map((header) => ({ ...header, subscriptionId }));
+  for (const batch of splitIntoBatches(groupHeaders, batchSize)) {
+    await context.database.runTransaction((sql) => storeHeaders(sql, batch));
   }
   return context;
 }
@@ -105,11 +105,11 @@ test('keeps the group counts equal to the stored rows in any arrival order', asy
 test('threads the remainder like buildThreads after a deletion', async () => {
   await fc.assert(
     fc.asyncProperty(headerLists, fc.array(messageIds), async (headers, deletedIds) => {
-      const { database, subscriptionId, listHeaders } = await storeInBatches(headers, 3);
+      const { database, listHeaders } = await storeInBatches(headers, 3);
       const isDeleted = ({ messageId }: { messageId: string }) => deletedIds.includes(messageId);
       const headerIds = (await listHeaders()).filter(isDeleted).map(({ id }) => id);
 
-      await database.runTransaction((sql) => deleteHeaders(sql, subscriptionId, headerIds));
+      await database.runTransaction((sql) => deleteHeaders(sql, headerIds));
 
       const remainingHeaders = headers.filter((header) => !isDeleted(header));
       expect(getPositions(await listHeaders())).toEqual(new Set(buildThreads(remainingHeaders)));

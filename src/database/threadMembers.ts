@@ -1,32 +1,24 @@
+import { groupByKey } from '../primitives/groupByKey';
 import { isSubjectOnlyReply, type ThreadableHeader } from '../threading/createThreadTrees';
 import { normalizeSubject } from '../threading/normalizeSubject';
+import type { ThreadLink } from '../threading/ThreadLinker';
 import type { Sql } from './Database';
 import { splitReferenceIds } from './headers';
 import { JSON_LIST, queryValues, runWithRows } from './statements';
 
-/** Where a stored header is in its thread. The ids are row ids. */
-export interface ThreadLink {
-  id: number;
-  messageId: string;
-  rootId: number;
-  parentId: number | null;
-  depth: number;
-}
+export type GroupHeader = ThreadableHeader & { subscriptionId: number };
 
-export type ThreadMember = ThreadLink & ThreadableHeader;
+export type ThreadMember = ThreadLink & GroupHeader;
 
-const LINK_COLUMNS = 'id, message_id AS messageId, root_id AS rootId, parent_id AS parentId, depth';
+const LINK_COLUMNS = `id, subscription_id AS subscriptionId, message_id AS messageId,
+  root_id AS rootId, parent_id AS parentId, depth`;
 
-export async function listThreadLinks(
-  sql: Sql,
-  subscriptionId: number,
-  messageIds: string[],
-): Promise<ThreadLink[]> {
+/** Returns the link of every stored copy of the articles, in any group. */
+export async function listThreadLinks(sql: Sql, messageIds: string[]) {
   if (messageIds.length === 0) return [];
-  // The unary plus stops SQLite from scanning the whole group through headers_by_date.
-  return sql.runQuery<ThreadLink>(
-    `SELECT ${LINK_COLUMNS} FROM headers WHERE message_id IN ${JSON_LIST} AND +subscription_id = ?`,
-    [JSON.stringify(messageIds), subscriptionId],
+  return sql.runQuery<ThreadLink & { subscriptionId: number }>(
+    `SELECT ${LINK_COLUMNS} FROM headers WHERE message_id IN ${JSON_LIST}`,
+    [JSON.stringify(messageIds)],
   );
 }
 
@@ -69,26 +61,30 @@ export function listSubtreeMembers(sql: Sql, headerIds: number[]): Promise<Threa
   return queryMembers(sql, `id IN (${subtreeQuery})`, headerIds);
 }
 
+/** Returns a JSON array of the distinct pairs of subscription id and subject key. */
+function formatSubjectKeys(headers: GroupHeader[]): string {
+  const groups = [...groupByKey(headers, (header) => header.subscriptionId)];
+  const pairs = groups.flatMap(([subscriptionId, groupHeaders]) => {
+    const subjects = new Set(groupHeaders.map((header) => header.subject));
+    return [...subjects].map((subject) => [subscriptionId, normalizeSubject(subject)]);
+  });
+  return JSON.stringify(pairs);
+}
+
 /** Finds the threads that share a subject with `headers` and involve a subject-only reply. */
-function listRootIdsBySubject(sql: Sql, subscriptionId: number, headers: ThreadableHeader[]) {
-  const formatSubjectKeys = (selectedHeaders: ThreadableHeader[]) => {
-    const subjects = new Set(selectedHeaders.map((header) => header.subject));
-    return JSON.stringify([...subjects].map(normalizeSubject));
-  };
-  return queryValues<number>(
+function listRootIdsBySubject(sql: Sql, headers: GroupHeader[]): Promise<number[]> {
+  return queryValues(
     sql,
-    `SELECT id AS value FROM headers INDEXED BY roots_by_subject
-     WHERE parent_id IS NULL AND subscription_id = ? AND subject_key IN (
-       SELECT value FROM json_each(?)
+    `WITH subjects (subscription_id, subject_key) AS (
+       SELECT value ->> 0, value ->> 1 FROM json_each(?)
        UNION
-       SELECT subject_key FROM headers INDEXED BY subject_only_replies
-       WHERE is_subject_only_reply AND subscription_id = ? AND subject_key IN ${JSON_LIST})`,
-    [
-      subscriptionId,
-      formatSubjectKeys(headers.filter(isSubjectOnlyReply)),
-      subscriptionId,
-      formatSubjectKeys(headers),
-    ],
+       SELECT subscription_id, subject_key
+       FROM json_each(?) CROSS JOIN headers INDEXED BY subject_only_replies
+       WHERE is_subject_only_reply AND subscription_id = value ->> 0 AND subject_key = value ->> 1)
+     SELECT id AS value FROM subjects CROSS JOIN headers INDEXED BY roots_by_subject
+       USING (subscription_id, subject_key)
+     WHERE parent_id IS NULL`,
+    [formatSubjectKeys(headers.filter(isSubjectOnlyReply)), formatSubjectKeys(headers)],
   );
 }
 
@@ -98,13 +94,10 @@ function listRootIdsBySubject(sql: Sql, subscriptionId: number, headers: Threada
  */
 export async function includeSubjectMatches(
   sql: Sql,
-  subscriptionId: number,
   members: ThreadMember[],
-  newHeaders: ThreadableHeader[],
+  newHeaders: GroupHeader[],
 ): Promise<ThreadMember[]> {
-  const rootIds = new Set(
-    await listRootIdsBySubject(sql, subscriptionId, [...members, ...newHeaders]),
-  );
+  const rootIds = new Set(await listRootIdsBySubject(sql, [...members, ...newHeaders]));
   return [
     ...members.filter(({ rootId }) => !rootIds.has(rootId)),
     ...(await listThreadMembers(sql, [...rootIds])),

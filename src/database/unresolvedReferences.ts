@@ -1,17 +1,15 @@
+import type { UnresolvedReference } from '../threading/ThreadLinker';
 import type { Sql } from './Database';
 import { JSON_LIST, queryValues, runWithRows } from './statements';
 
-export type UnresolvedReference = [headerId: number, messageId: string];
-
-/** Finds the headers that would take one of `messageIds` as their parent. */
-export function listHeaderIdsReferringTo(sql: Sql, subscriptionId: number, messageIds: string[]) {
-  // CROSS JOIN fixes the join order, so the cost is independent of the group's size.
-  return queryValues<number>(
+/** Finds the headers that would take one of `messageIds` as their parent, if it is in their group. */
+export function listHeaderIdsReferringTo(sql: Sql, messageIds: string[]): Promise<number[]> {
+  // The unary plus stops SQLite from scanning the table in the order of its primary key.
+  return queryValues(
     sql,
-    `SELECT DISTINCT header_id AS value
-     FROM unresolved_references AS reference CROSS JOIN headers ON headers.id = header_id
-     WHERE reference.message_id IN ${JSON_LIST} AND subscription_id = ?`,
-    [JSON.stringify(messageIds), subscriptionId],
+    `SELECT header_id AS value FROM unresolved_references WHERE message_id IN ${JSON_LIST}
+     GROUP BY +header_id`,
+    [JSON.stringify(messageIds)],
   );
 }
 

@@ -14,7 +14,7 @@ import type { Services } from './services';
 
 async function deleteHeaderCopies(sql: Sql, { serverId, messageId }: ArticleKey): Promise<void> {
   for (const copy of await listHeadersByMessageId(sql, [messageId])) {
-    if (copy.serverId === serverId) await deleteHeaders(sql, copy.subscriptionId, [copy.id]);
+    if (copy.serverId === serverId) await deleteHeaders(sql, [copy.id]);
   }
 }
 

@@ -1,15 +1,17 @@
 import { createHeaderDecoder } from '../database/headerText';
-import type { NewHeader } from '../database/planHeaderChanges';
+import type { NewHeader } from '../database/insertHeaderRows';
+import { getEffectiveCharset, type Subscription } from '../database/subscriptions';
 import { parseDate } from '../mime/parseDate';
 import { parseReferences } from '../mime/parseReferences';
 import type { Overview } from '../nntp/parseOverviewLine';
 
-export function decodeOverviews(overviews: Overview[], charset: string): NewHeader[] {
-  const decodeFields = createHeaderDecoder(charset);
+export function decodeOverviews(subscription: Subscription, overviews: Overview[]): NewHeader[] {
+  const decodeFields = createHeaderDecoder(getEffectiveCharset(subscription));
   const fetchedAt = Date.now();
   return overviews.map((overview) => {
     const text = decodeFields(overview.subject, overview.from);
     return {
+      subscriptionId: subscription.id,
       articleNumber: overview.articleNumber,
       messageId: overview.messageId,
       subject: text.subject,

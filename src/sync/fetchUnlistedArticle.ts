@@ -2,10 +2,10 @@ import { insertBody, type ArticleKey } from '../database/bodies';
 import type { Sql } from '../database/Database';
 import { findHeaderByMessageId } from '../database/headerLookups';
 import { decodeHeaderFields } from '../database/headerText';
-import type { NewHeader } from '../database/planHeaderChanges';
+import type { NewHeader } from '../database/insertHeaderRows';
 import { getServer } from '../database/servers';
 import { storeHeaders } from '../database/storeHeaders';
-import { getEffectiveCharset, getSubscription } from '../database/subscriptions';
+import { getEffectiveCharset, getSubscription, type Subscription } from '../database/subscriptions';
 import { decodeArticle } from '../mime/decodeArticle';
 import { parseDate } from '../mime/parseDate';
 import { parseEntity } from '../mime/parseEntity';
@@ -34,11 +34,13 @@ export async function fetchUnlistedArticle(
   return { serverId, messageId, rawBytes: result.rawBytes, newsgroups };
 }
 
-function createHeader(article: UnlistedArticle, charset: string): NewHeader {
+function createHeader(article: UnlistedArticle, subscription: Subscription): NewHeader {
   const { getHeader, body } = parseEntity(convertToByteString(article.rawBytes));
   const getField = (name: string) => truncateField(getHeader(name));
+  const charset = getEffectiveCharset(subscription);
   const text = decodeHeaderFields(getField('subject'), getField('from'), charset);
   return {
+    subscriptionId: subscription.id,
     text,
     subject: text.subject,
     articleNumber: null,
@@ -57,8 +59,7 @@ export async function storeUnlistedArticle(
   subscriptionId: number,
   article: UnlistedArticle,
 ): Promise<number> {
-  const charset = getEffectiveCharset(await getSubscription(sql, subscriptionId));
-  await storeHeaders(sql, new Map([[subscriptionId, [createHeader(article, charset)]]]));
+  await storeHeaders(sql, [createHeader(article, await getSubscription(sql, subscriptionId))]);
   await insertBody(sql, article, article.rawBytes);
   const header = await findHeaderByMessageId(sql, subscriptionId, article.messageId);
   if (!header) throw new AppError('recordNotFound', `Header ${article.messageId} was not stored`);
