@@ -107,9 +107,7 @@ test('a thread that merges into a filtered thread is filtered', async () => {
 test('a thread rule filters a reply that arrives after the root was deleted', async () => {
   const context = await createGroupContext([{ id: 'a' }]);
   await saveKillFileRule(context.database, THREAD_RULE);
-  await deleteHeaders(context.database, context.subscriptionId, [
-    (await context.getHeader('a')).id,
-  ]);
+  await deleteHeaders(context.database, [(await context.getHeader('a')).id]);
   context.addArticles([{ id: 'b', references: ['a'] }]);
 
   await context.refreshServer();
