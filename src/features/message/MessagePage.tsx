@@ -17,6 +17,7 @@ import { ErrorBoundary } from '../errors/ErrorBoundary';
 import { useGetSubscriptionQuery } from '../groups/groupsApi';
 import { SwipeHint } from '../hints/SwipeHint';
 import { HeaderCard } from './HeaderCard';
+import { useGetParentQuery } from './messageApi';
 import { MessageBody } from './MessageBody';
 import { MessageMenu } from './MessageMenu';
 import { MessageNotices } from './MessageNotices';
@@ -24,6 +25,8 @@ import { PageTransition } from './PageTransition';
 import type { Direction, ReadingPosition } from './readingOrder';
 import type { MessageNavigation } from './useMessageNavigation';
 import { DEFAULT_VIEW_OPTIONS, type ViewOptions } from './viewOptions';
+
+const MAX_AWAITED_BYTE_COUNT = 64 * 1024;
 
 function describeThreadPosition({ header, threadHeaders }: ReadingPosition): string {
   const headers = threadHeaders.filter(({ id, isFiltered }) => !isFiltered || id === header.id);
@@ -56,11 +59,16 @@ interface MessagePageProps {
 /** Everything above the bottom bar. It is mounted anew for each message. */
 export function MessagePage({ position, navigation, direction }: MessagePageProps) {
   const { header } = position;
-  const { content } = useArticleContent(header);
+  const { content, error: contentError } = useArticleContent(header);
+  const parent = useGetParentQuery(header.id);
   const { data: subscription } = useGetSubscriptionQuery(header.subscriptionId);
   const [options, setOptions] = useState(DEFAULT_VIEW_OPTIONS);
   const [sheet, setSheet] = useState<'menu' | 'charset' | null>(null);
   useUnknownCharsetNotice(content?.unknownCharset);
+
+  // Waiting for two short reads avoids a skeleton that would show for a single frame.
+  const isReading = parent.isLoading || (content === undefined && !contentError);
+  const isWaiting = isReading && header.byteCount <= MAX_AWAITED_BYTE_COUNT;
 
   const changeOptions = (changes: Partial<ViewOptions>) => setOptions({ ...options, ...changes });
   const openCharsetSheet = () => setSheet('charset');
@@ -112,11 +120,15 @@ export function MessagePage({ position, navigation, direction }: MessagePageProp
           onPress={() => setSheet('menu')}
         />
       </ScreenHeader>
-      <PageTransition direction={direction}>
-        <ErrorBoundary renderFallback={renderFallback}>
-          <MessageBody header={header} options={options} heading={heading} />
-        </ErrorBoundary>
-      </PageTransition>
+      <View style={styles.viewport}>
+        {!isWaiting && (
+          <PageTransition direction={direction}>
+            <ErrorBoundary renderFallback={renderFallback}>
+              <MessageBody header={header} options={options} heading={heading} />
+            </ErrorBoundary>
+          </PageTransition>
+        )}
+      </View>
       {sheet === 'charset' && renderCharsetSheet()}
       {sheet === 'menu' && (
         <MessageMenu
@@ -131,5 +143,6 @@ export function MessagePage({ position, navigation, direction }: MessagePageProp
 }
 
 const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
   heading: { gap: CARD_GAP },
 });

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
@@ -27,14 +27,9 @@ export function PageTransition({ direction, children }: PageTransitionProps) {
     opacity: progress.get(),
     transform: [{ translateX: startOffset * (1 - progress.get()) }],
   }));
-  return (
-    <View style={styles.viewport}>
-      <Animated.View style={[styles.page, slideStyle]}>{children}</Animated.View>
-    </View>
-  );
+  return <Animated.View style={[styles.page, slideStyle]}>{children}</Animated.View>;
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1, overflow: 'hidden' },
   page: { flex: 1 },
 });

@@ -12,14 +12,15 @@ import { findAdjacentMessageId, findNextUnreadId, type ReadingPosition } from '.
 export function openArticle(headerId: number): AppThunk {
   return async (dispatch, _getState, { database }) => {
     const header = await getHeader(database, headerId);
-    const markedIds = await dispatch(changeReadState({ kind: 'header', id: headerId }, true));
-    try {
-      await dispatch(loadBody(header));
-    } catch (error) {
-      if (!hasErrorCode(error, 'noSuchArticle', 'limitExceeded'))
-        await dispatch(undoMarkRead(markedIds));
-      throw error;
-    }
+    const [markResult, loadResult] = await Promise.allSettled([
+      dispatch(changeReadState({ kind: 'header', id: headerId }, true)),
+      dispatch(loadBody(header)),
+    ]);
+    if (markResult.status === 'rejected') throw markResult.reason;
+    if (loadResult.status === 'fulfilled') return;
+    const isPermanent = hasErrorCode(loadResult.reason, 'noSuchArticle', 'limitExceeded');
+    if (!isPermanent) await dispatch(undoMarkRead(markResult.value));
+    throw loadResult.reason;
   };
 }
 
