@@ -5,6 +5,9 @@ import { AnimatedCell, IsListAnimatingContext } from './AnimatedCell';
 import { useContentPadding } from './Screen';
 import { useTheme } from './theme';
 
+// How far beyond the viewport rows are rendered, in points.
+const DRAW_DISTANCE = 250;
+
 interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> {
   /** Enables pull to refresh. The indicator shows until the promise settles. */
   onRefresh?(): Promise<unknown>;
@@ -45,6 +48,7 @@ export function List<Item>(props: ListProps<Item>) {
       <FlashList
         ref={listRef}
         CellRendererComponent={isAnimating === undefined ? undefined : AnimatedCell}
+        drawDistance={DRAW_DISTANCE}
         onEndReachedThreshold={1}
         contentContainerStyle={contentPadding}
         keyboardDismissMode="on-drag"
