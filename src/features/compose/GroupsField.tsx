@@ -15,6 +15,8 @@ import type { ComposeValues } from './composeSchema';
 import { formatGroupList, splitGroupList } from './groupList';
 import { HeaderRow } from './HeaderRow';
 
+const CHIP_GAP = 6;
+const EMPTY_INPUT_WIDTH = 4;
 const MAX_SUGGESTION_COUNT = 4;
 const NEXT_FIELD_NAMES = { groups: 'subject', followupTo: 'replyTo' } as const;
 
@@ -119,7 +121,7 @@ export function GroupsField(props: GroupsFieldProps) {
             onSubmitEditing={() =>
               partialName === '' ? setFocus(NEXT_FIELD_NAMES[fieldName]) : addName(partialName)
             }
-            style={[styles.input, partialName !== '' && styles.filledInput]}
+            style={[styles.input, partialName === '' ? styles.emptyInput : styles.filledInput]}
           />
         </View>
       </HeaderRow>
@@ -140,11 +142,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 6,
+    columnGap: CHIP_GAP,
     paddingVertical: 8,
   },
   chip: { maxWidth: '92%', paddingVertical: 4 },
-  // While empty, the input takes what is left of the last line of chips.
-  input: { flexGrow: 1, width: 4, minHeight: 32 },
+  input: { flexGrow: 1, minHeight: 32 },
+  // The margin keeps the input on the last line of chips even when they fill it.
+  emptyInput: { width: EMPTY_INPUT_WIDTH, marginRight: -(CHIP_GAP + EMPTY_INPUT_WIDTH) },
   filledInput: { width: 140 },
 });
