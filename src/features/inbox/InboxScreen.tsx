@@ -37,6 +37,7 @@ const EMPTY_STATES = {
   },
   favourites: {
     icon: StarIcon,
+    tone: 'amber',
     title: 'No favourites',
     message: 'Tap the star on a message in any group to keep it here.',
   },
@@ -45,7 +46,7 @@ const EMPTY_STATES = {
     title: 'Nothing sent yet',
     message: 'Open a group to start a topic or reply. What you send appears here.',
   },
-};
+} as const;
 
 export function InboxScreen() {
   const runAction = useRunAction();
