@@ -74,11 +74,18 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('asks for a missing name and address, and posts the kept text under them', async () => {
+test('asks for a missing name', async () => {
+  await composeMessage(await createGroupContext([], { posterName: '' }));
+
+  await pressButton('Send');
+
+  expect(screen.getByText('Enter your name.')).toBeOnTheScreen();
+});
+
+test('posts the kept text under a corrected name and address', async () => {
   const context = await createGroupContext([], { posterName: '', posterEmail: 'reader@' });
   await composeMessage(context);
   await pressButton('Send');
-  expect(screen.getByText('Enter your name.')).toBeOnTheScreen();
 
   await fillField('Your name', 'Bo');
   await fillField('Your address', 'bo@example.invalid');

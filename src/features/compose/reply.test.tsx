@@ -9,10 +9,15 @@ async function sendReply(): Promise<void> {
   await pressButton('Send');
 }
 
-test('fetches and quotes a parent whose body is not stored', async () => {
+test('takes the subject of its parent', async () => {
   await composeReply();
 
   expect(screen.getByLabelText('Subject')).toHaveDisplayValue('Re: Subject a');
+});
+
+test('quotes a parent whose body is not stored', async () => {
+  await composeReply();
+
   expect(screen.getByLabelText('Message')).toHaveProp(
     'value',
     'On 5 Jan 2026, Ana wrote:\n> Body of a\n\n',
@@ -73,10 +78,17 @@ test('Followup-To: poster offers e-mail', async () => {
   );
 });
 
+test('does not send a reply that is only quotation without a confirmation', async () => {
+  const { fakeServer } = await composeReply();
+
+  await pressButton('Send');
+
+  expect(fakeServer.postedArticles).toHaveLength(0);
+});
+
 test('sends a reply that is only quotation after a confirmation', async () => {
   const { fakeServer } = await composeReply();
   await pressButton('Send');
-  expect(fakeServer.postedArticles).toHaveLength(0);
 
   await pressButton('Send anyway');
 

@@ -23,12 +23,19 @@ test('the progress counts the groups that have arrived', async () => {
   expect(screen.getByText('Loading groups… 1 so far')).toBeOnTheScreen();
 });
 
-test('Cancel keeps the groups that arrived and says that the list is partial', async () => {
+test('Cancel keeps the groups that arrived', async () => {
   await renderStalledDownload();
 
   await pressButton('Cancel');
 
   expect(screen.getByRole('switch', { name: 'comp.lang.c' })).toBeOnTheScreen();
+});
+
+test('Cancel says that the list is partial', async () => {
+  await renderStalledDownload();
+
+  await pressButton('Cancel');
+
   expect(screen.getByText('This list is partial')).toBeOnTheScreen();
 });
 

@@ -92,16 +92,22 @@ test('Undo restores a filtered thread', async () => {
   expect(screen.getByRole('button', { name: THREAD_ROW })).toBeOnTheScreen();
 });
 
-test('Mute sender on a reply hides it and keeps the reply to it', async () => {
-  await renderThreadList(await createGroupContext(ARTICLES));
-  await pressButton(/^Expand thread/);
+describe('Mute sender on a reply', () => {
+  beforeEach(async () => {
+    await renderThreadList(await createGroupContext(ARTICLES));
+    await pressButton(/^Expand thread/);
+    await runAccessibilityAction(/· Bo ·/, 'Mute sender');
+  });
 
-  await runAccessibilityAction(/· Bo ·/, 'Mute sender');
+  test('hides that reply', () => {
+    expect(screen.queryByText('Bo')).not.toBeOnTheScreen();
+  });
 
-  expect(screen.queryByText('Bo')).not.toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Chidi/ })).toHaveTextContent(
-    /Reply to a muted message/,
-  );
+  test('keeps the reply to it, with a note', () => {
+    expect(screen.getByRole('button', { name: /Chidi/ })).toHaveTextContent(
+      /Reply to a muted message/,
+    );
+  });
 });
 
 test('Show lists the filtered headers', async () => {
