@@ -77,7 +77,7 @@ test('articles do not overlap while their bodies arrive', async ({ app, page, fa
   const releaseResponses = fakeServer.delayResponse('ARTICLE');
   await app.longPressElement(app.getButton(/^Jupiter through/));
   await app.tapButtons('Read as conversation');
-  await page.getByTestId('post').nth(1).getByLabel('Loading message').waitFor();
+  await page.getByTestId('article').nth(1).getByLabel('Loading message').waitFor();
 
   const maxOverlap = page.evaluate(measureMaxOverlap);
   releaseResponses();

@@ -103,13 +103,13 @@ export const ConversationRow = memo(function ConversationRow(props: Conversation
   );
   if (header.depth === 0) {
     return (
-      <View testID="post">
+      <View testID="article">
         <Card style={styles.rootArticle}>{article}</Card>
       </View>
     );
   }
   return (
-    <View testID="post" style={styles.replyRow}>
+    <View testID="article" style={styles.replyRow}>
       <IndentGuides depth={Math.min(header.depth, maxIndentLevel)} />
       <View style={styles.reply}>{article}</View>
     </View>

@@ -161,12 +161,19 @@ describe('fetching', () => {
 });
 
 describe('read state', () => {
-  test('an article in view becomes read and keeps its New chip', async () => {
+  test('an article in view becomes read', async () => {
     await renderConversation(await createThreadContext());
 
     await advanceTime(MIN_VIEW_TIME_MS);
 
     expect(screen.getByText('2 messages · All read')).toBeOnTheScreen();
+  });
+
+  test('an article that has become read keeps its New chip', async () => {
+    await renderConversation(await createThreadContext());
+
+    await advanceTime(MIN_VIEW_TIME_MS);
+
     expect(screen.getAllByText('New')).toHaveLength(2);
   });
 
