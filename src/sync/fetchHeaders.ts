@@ -41,14 +41,14 @@ function isBatchFull(ranges: UndecodedRange[]): boolean {
 
 async function decodeRanges(database: Database, ranges: UndecodedRange[]) {
   const fetchedRanges: FetchedRange[] = [];
-  let taskHeaderCount = Infinity;
+  let taskHeaderCount = 0;
   for (const { subscription, range, overviews } of ranges) {
+    fetchedRanges.push({ subscription, range, headers: decodeOverviews(subscription, overviews) });
+    taskHeaderCount += overviews.length;
     if (taskHeaderCount >= TASK_HEADER_COUNT) {
       await database.waitUntilIdle();
       taskHeaderCount = 0;
     }
-    fetchedRanges.push({ subscription, range, headers: decodeOverviews(subscription, overviews) });
-    taskHeaderCount += overviews.length;
   }
   return fetchedRanges;
 }
@@ -80,13 +80,13 @@ export async function fetchHeaders(
     },
     async writeBatch(ranges) {
       const fetchedRanges = await decodeRanges(database, ranges);
-      await database.waitUntilIdle();
       await database.runTransaction((sql) => {
         // The article numbers of a disposed client may belong to the server's previous host.
         client.assertNotCancelled();
         return storeFetchedRanges(sql, fetchedRanges);
       });
       onBatchStored?.();
+      await database.waitUntilIdle();
     },
   });
   return errors;
