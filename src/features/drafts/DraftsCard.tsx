@@ -8,12 +8,14 @@ import { formatElapsedTime, joinDetails } from '../../ui/format';
 import { ListRow, ListRowContent } from '../../ui/ListRow';
 import { AVATAR_DIVIDER_INSET, RowAvatar } from '../../ui/RowAvatar';
 import { Section } from '../../ui/Section';
+import { useCurrentTime } from '../../ui/useCurrentTime';
 import { describeFailure } from '../errors/describeFailure';
 import { getSubjectLabel } from '../headers/headerLabels';
 import { openCompose } from '../shell/routes';
 import { useListUnsentDraftsQuery } from './draftsApi';
 
 function DraftRow({ draft }: { draft: Draft }) {
+  const currentTime = useCurrentTime();
   const { failure } = draft;
   const titleProps = { title: getSubjectLabel(draft), maxLineCount: 1 };
   if (draft.state === 'sending') {
@@ -38,7 +40,10 @@ function DraftRow({ draft }: { draft: Draft }) {
   return (
     <ListRow
       {...rowProps}
-      subtitle={joinDetails(draft.groups.join(', '), formatElapsedTime(draft.updatedAt))}
+      subtitle={joinDetails(
+        draft.groups.join(', '),
+        formatElapsedTime(draft.updatedAt, currentTime),
+      )}
       leading={<RowAvatar icon={NotePencilIcon} tone="violet" />}
     />
   );

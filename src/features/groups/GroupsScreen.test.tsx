@@ -63,3 +63,12 @@ test('Unsubscribe names the favourites that it would delete', async () => {
 
   expect(screen.getByText(/including 1 favourite\./)).toBeOnTheScreen();
 });
+
+test('the time since the last refresh advances while the screen is open', async () => {
+  await renderApp(await createGroupContext([{ id: 'a' }]));
+  await pressButton(/^Example News/);
+
+  await advanceTime(2 * 60_000);
+
+  expect(screen.getByText(/updated 2 min ago/)).toBeOnTheScreen();
+});

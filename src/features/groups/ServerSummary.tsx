@@ -6,6 +6,7 @@ import { formatCount, formatElapsedTime, formatNumber, joinDetails } from '../..
 import { IconButton } from '../../ui/IconButton';
 import { CONTROL_MAX_SCALE, Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { useCurrentTime } from '../../ui/useCurrentTime';
 import { ServerAvatar } from '../servers/ServerAvatar';
 import { ServerMenu } from '../servers/ServerMenu';
 
@@ -24,7 +25,9 @@ export function ServerSummary({
 }: ServerSummaryProps) {
   const { isNarrow, isLargeText } = useTheme();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const updateText = lastFetchedAt !== null && `updated ${formatElapsedTime(lastFetchedAt)}`;
+  const currentTime = useCurrentTime();
+  const updateText =
+    lastFetchedAt !== null && `updated ${formatElapsedTime(lastFetchedAt, currentTime)}`;
   const status = isRefreshing ? 'updating…' : updateText;
   const counts = joinDetails(
     formatCount(groupCount, 'group'),

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { FieldGroup } from '../../ui/FieldGroup';
@@ -15,7 +15,8 @@ function getDefaultPort(useTls: boolean): string {
 }
 
 export function ConnectionSection() {
-  const { control, getValues, setValue, formState } = useFormContext<ServerFormValues>();
+  const { control, getValues, setValue } = useFormContext<ServerFormValues>();
+  const { isSubmitted } = useFormState({ control });
   const { isLargeText } = useTheme();
   const isTlsEnabled = useWatch({ control, name: 'useTls' });
   const [isPortEdited, setIsPortEdited] = useState(
@@ -24,7 +25,7 @@ export function ConnectionSection() {
 
   function changePort(port: string) {
     setIsPortEdited(true);
-    setValue('port', port, { shouldDirty: true, shouldValidate: formState.isSubmitted });
+    setValue('port', port, { shouldDirty: true, shouldValidate: isSubmitted });
   }
 
   function changeTls(isEnabled: boolean) {
