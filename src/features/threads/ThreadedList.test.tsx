@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { flushUpdates, pressButton, renderThreadList } from '../../../test/support/renderApp';
 import { runAccessibilityAction } from '../../../test/support/runAccessibilityAction';
 import { createGroupContext } from '../../../test/support/testContext';
-import * as headerLabels from '../headers/headerLabels';
+import type { ArticleHeader } from '../../database/headers';
+import * as availability from '../download/useIsUnavailable';
 
 const ARTICLES = [
   { id: 'a' },
@@ -12,12 +13,12 @@ const ARTICLES = [
   { id: 'c2', references: ['c'], subject: 'Second reply' },
 ];
 
-/** Returns the subject of a row for each of its renders. A render calls describeHeader once. */
+/** Returns the subject of a row for each of its renders. Unlike other calls, a hook runs in each. */
 async function listRowRenders(performAction: () => Promise<void>): Promise<string[]> {
-  const describeHeader = jest.spyOn(headerLabels, 'describeHeader');
+  const rowHook = jest.spyOn(availability, 'useIsUnavailable');
   await performAction();
-  const subjects = describeHeader.mock.calls.map(([header]) => header.subject);
-  describeHeader.mockRestore();
+  const subjects = rowHook.mock.calls.map(([header]) => (header as ArticleHeader).subject);
+  rowHook.mockRestore();
   return subjects.sort();
 }
 
