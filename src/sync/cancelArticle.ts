@@ -13,9 +13,9 @@ import { getRawGroupNames } from './getRawGroupNames';
 import type { Services } from './services';
 
 async function deleteHeaderCopies(sql: Sql, { serverId, messageId }: ArticleKey): Promise<void> {
-  for (const copy of await listHeadersByMessageId(sql, [messageId])) {
-    if (copy.serverId === serverId) await deleteHeaders(sql, [copy.id]);
-  }
+  const copies = await listHeadersByMessageId(sql, [messageId]);
+  const headerIds = copies.filter((copy) => copy.serverId === serverId).map(({ id }) => id);
+  await deleteHeaders(sql, headerIds);
 }
 
 /** Cancels an article that this app posted. The local copy goes only when the server's has gone. */
