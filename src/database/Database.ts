@@ -48,7 +48,7 @@ export class Database implements Sql {
   }
 
   /**
-   * Resolves in a later task, when no query is waiting. A long write calls it before each step,
+   * Resolves in a later task, when no query is waiting. A long write calls it between steps,
    * because each query of a screen would otherwise wait for one step.
    */
   waitUntilIdle(): Promise<void> {

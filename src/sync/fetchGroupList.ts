@@ -32,7 +32,7 @@ interface GroupListOptions {
 }
 
 /** Servers list groups in any order, and an unsorted batch rewrites one database page per row. */
-function writeInNameOrder<Entry extends ActiveGroup | GroupDescription>(options: {
+function writeInPrefixOrder<Entry extends ActiveGroup | GroupDescription>(options: {
   produceItems(addItems: (entries: Entry[]) => void): Promise<void>;
   writeBatch(entries: Entry[]): Promise<void>;
 }): Promise<void> {
@@ -62,7 +62,7 @@ export async function fetchGroupList(
   // A set, because a reconnect delivers the first names twice.
   const storedNames = new Set<string>();
 
-  await writeInNameOrder<ActiveGroup>({
+  await writeInPrefixOrder<ActiveGroup>({
     produceItems: (onEntries) => listActiveGroups(client, { onEntries, signal }),
     async writeBatch(groups) {
       await upsertGroupInfos(database, server, groups, listVersion);
@@ -72,7 +72,7 @@ export async function fetchGroupList(
   });
   await deleteUnlistedGroupInfos(database, serverId, listVersion);
 
-  await writeInNameOrder<GroupDescription>({
+  await writeInPrefixOrder<GroupDescription>({
     produceItems: (onEntries) => listDescriptions(client, { onEntries, signal }),
     async writeBatch(descriptions) {
       await updateGroupDescriptions(database, server, descriptions);

@@ -22,17 +22,16 @@ async function planHeaderRequests(
   selections: Map<ByteString, GroupSelection>,
 ): Promise<HeaderRequest[]> {
   const { maxFetch } = await getServer(sql, serverId);
-  const subscriptionsById = new Map(
-    subscriptions.map((subscription) => [subscription.id, subscription]),
-  );
+  const subscriptionIds = subscriptions.map(({ id }) => id);
+  // Read inside the transaction: another refresh may have moved the water marks since GROUP.
+  const states = await listFetchStates(sql, subscriptionIds);
+  const statesBySubscriptionId = new Map(states.map((state) => [state.subscriptionId, state]));
   const plannedStates: FetchState[] = [];
   const requests: HeaderRequest[] = [];
-  // Read inside the transaction: another refresh may have moved the water marks since GROUP.
-  for (const state of await listFetchStates(sql, [...subscriptionsById.keys()])) {
-    const subscription = subscriptionsById.get(state.subscriptionId);
-    if (!subscription) continue;
+  for (const subscription of subscriptions) {
+    const state = statesBySubscriptionId.get(subscription.id);
     const selection = selections.get(subscription.rawName);
-    if (!selection?.isSelected || !selection.range) continue;
+    if (!state || !selection?.isSelected || !selection.range) continue;
     const plannedState = planRefresh(state, selection.range, maxFetch);
     const ranges = plannedState.missingRanges.filter(({ kind }) => kind !== 'skipped');
     plannedStates.push(plannedState);
